@@ -1,0 +1,22 @@
+const { androidProject, nodeProject } = require('./test/support/jestProjects');
+
+/** Suites that need servers, a browser or minutes have their own scripts. */
+const SEPARATE_SUITE_PATTERNS = ['/node_modules/', '<rootDir>/test/(e2e|servers|screenshots)/'];
+
+module.exports = {
+  passWithNoTests: false,
+  // The first test of a file pays for transforming React Native when the cache is cold.
+  testTimeout: 180_000,
+  projects: [
+    {
+      ...nodeProject,
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: [...SEPARATE_SUITE_PATTERNS, '<rootDir>/src/platform/'],
+    },
+    {
+      ...androidProject,
+      testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
+      testPathIgnorePatterns: SEPARATE_SUITE_PATTERNS,
+    },
+  ],
+};

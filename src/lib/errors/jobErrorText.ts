@@ -1,0 +1,14 @@
+import type { JobErrorCode } from '@/lib/jobs/JobError';
+
+import type { ErrorText } from './ErrorText';
+
+export const JOB_ERROR_TEXT: Record<JobErrorCode, ErrorText> = {
+  destinationInsideSource: {
+    title: 'A folder can’t be copied or moved into itself',
+    advice: 'Choose a folder outside it.',
+  },
+  typeConflict: {
+    title: 'A file and a folder have the same name',
+    advice: 'Rename one of them, or choose Keep both.',
+  },
+};

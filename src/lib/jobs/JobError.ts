@@ -1,0 +1,7 @@
+import { CodedError } from '@/lib/errors/CodedError';
+
+export type JobErrorCode = 'destinationInsideSource' | 'typeConflict';
+
+export class JobError extends CodedError<JobErrorCode> {
+  override name = 'JobError';
+}

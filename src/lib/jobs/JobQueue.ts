@@ -1,0 +1,24 @@
+import type { JobRequest, JobSecrets } from './JobRequest';
+import type { TransferJob } from './TransferJob';
+
+/** A command that does not apply to the job's current state does nothing. */
+export interface JobQueue {
+  /** Oldest first. A job's object changes identity only when that job changes. */
+  getJobs(): TransferJob[];
+  /** State changes are reported at once, progress a few times a second. Returns the function that unsubscribes. */
+  subscribe(listener: () => void): () => void;
+  /** Reads the journals at start-up: repairs interrupted overwrites and lists their jobs as paused. */
+  recoverInterruptedJobs(): Promise<void>;
+  /** Returns the job's id. Throws `destinationInsideSource` for a directory sent into itself. */
+  enqueue(request: JobRequest, secrets?: JobSecrets): string;
+  /** Resolves when the job is done, failed or cancelled. */
+  waitUntilFinished(jobId: string): Promise<TransferJob>;
+  pause(jobId: string): void;
+  resume(jobId: string): void;
+  cancel(jobId: string): void;
+  /** Runs the failed items again in a job that replaces the failed one, and returns that job's id. */
+  retry(jobId: string, secrets?: JobSecrets): string;
+  /** Reverts a copy, a move to the trash or a rename while its undo window is open. */
+  undo(jobId: string): Promise<void>;
+  clearFinished(): void;
+}
