@@ -120,6 +120,9 @@ export interface VolumeProvider {
   /** Everything below `path`, in pages. A directory comes before its children, and comes once. */
   listRecursively?(path: string, options?: CallOptions): AsyncIterable<FileItem[]>;
 
+  /** Discards the server-side parts of writes to exactly `path` that never ended, as after process death. */
+  abortIncompleteWrites?(path: string, options?: CallOptions): Promise<void>;
+
   getUsage?(): Promise<VolumeUsage>;
 
   setModifiedAt?(path: string, modifiedAt: number): Promise<void>;
