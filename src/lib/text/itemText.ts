@@ -1,0 +1,64 @@
+import type { FileItem } from '@/lib/files/FileItem';
+import { type FileCategory, getFileCategory } from '@/lib/files/fileTypes';
+import { type NameRules, type NameViolation, splitExtension } from '@/lib/files/names';
+
+import { formatShortDate } from './dates';
+import { formatByteSize, formatCount, formatInteger, joinDetails } from './quantities';
+
+export const VERSION_TAG_LABELS = { latest: 'Latest', older: 'Older version' };
+
+const CATEGORY_NOUNS: Record<FileCategory, string> = {
+  image: 'image',
+  video: 'video',
+  audio: 'audio',
+  pdf: 'document',
+  document: 'document',
+  spreadsheet: 'spreadsheet',
+  presentation: 'presentation',
+  archive: 'archive',
+  app: 'app',
+  code: 'file',
+  text: 'text',
+  other: 'file',
+};
+
+/** `4.2 MB · Today, 9:12`. A directory has only a date. */
+export function describeSizeAndDate(item: FileItem): string {
+  return joinDetails(
+    !item.isDir && formatByteSize(item.size),
+    item.modifiedAt !== null && formatShortDate(item.modifiedAt),
+  );
+}
+
+export function describeItemType(item: FileItem): string {
+  if (item.isDir) return 'Folder';
+  const extension = splitExtension(item.name).extension.slice(1).toUpperCase();
+  return extension === '' ? 'File' : `${extension} ${CATEGORY_NOUNS[getFileCategory(item.name)]}`;
+}
+
+/** The name of a single item, else `3 items`. */
+export function describeItems(items: { name: string }[]): string {
+  const [firstItem] = items;
+  return firstItem && items.length === 1 ? firstItem.name : formatCount(items.length, 'item');
+}
+
+/** `a.txt`, or `a.txt and 2 more`. */
+export function summarizeNames(items: { name: string }[]): string {
+  const firstName = items[0]?.name ?? '';
+  return items.length > 1 ? `${firstName} and ${formatInteger(items.length - 1)} more` : firstName;
+}
+
+export function describeNameViolation(violation: NameViolation, rules: NameRules): string {
+  switch (violation) {
+    case 'empty':
+      return 'Enter a name';
+    case 'reserved':
+      return 'A name can’t be only dots';
+    case 'illegalCharacter':
+      return `A name can’t contain ${rules.hasFatRestrictions ? '\\ / : * ? " < > |' : '/'}`;
+    case 'illegalEnding':
+      return 'A name can’t end with a dot or a space';
+    case 'tooLong':
+      return 'This name is too long';
+  }
+}
