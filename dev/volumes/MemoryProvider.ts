@@ -13,6 +13,8 @@ import type {
   WriteResult,
 } from '@/lib/volumes/VolumeProvider';
 
+import { receiveChunks, sliceIntoChunks } from './memoryContent';
+
 interface FileNode {
   name: string;
   modifiedAt: number;
@@ -25,8 +27,6 @@ interface DirectoryNode {
   /** Keyed by `getComparisonKey` of the child's name. */
   children: Map<string, FileNode | DirectoryNode>;
 }
-
-const CHUNK_BYTE_COUNT = 1024 * 1024;
 
 /** The traits of Android's shared storage. */
 const DEFAULT_TRAITS: VolumeTraits = {
@@ -63,13 +63,8 @@ export class MemoryProvider implements VolumeProvider {
     return node ? this.createItem(getParentPath(path), node) : null;
   }
 
-  async *read(item: FileItem, { range, signal }: ReadOptions = {}): AsyncGenerator<Uint8Array> {
-    signal?.throwIfAborted();
-    const bytes = this.getBytes(item.path).subarray(range?.start, range?.end);
-    for (let byteOffset = 0; byteOffset < bytes.length; byteOffset += CHUNK_BYTE_COUNT) {
-      yield bytes.slice(byteOffset, byteOffset + CHUNK_BYTE_COUNT);
-      signal?.throwIfAborted();
-    }
+  async *read(item: FileItem, options: ReadOptions = {}): AsyncGenerator<Uint8Array> {
+    yield* sliceIntoChunks(this.getBytes(item.path), options);
   }
 
   async write(path: string, content: FileContent, options: WriteOptions = {}): Promise<WriteResult> {
@@ -78,20 +73,10 @@ export class MemoryProvider implements VolumeProvider {
     this.addNode(path, file);
 
     const chunks: Uint8Array[] = [];
-    let byteCount = 0;
     try {
-      for await (const chunk of content.chunks) {
-        options.signal?.throwIfAborted();
-        chunks.push(chunk);
-        byteCount += chunk.length;
-        options.onProgress?.(byteCount);
-      }
+      for await (const chunk of receiveChunks(path, content, options)) chunks.push(chunk);
     } finally {
       file.bytes = concatenateChunks(chunks);
-    }
-    if (content.size !== null && byteCount !== content.size) {
-      const message = `Size mismatch for path=${path}: expected ${content.size} bytes, received ${byteCount}`;
-      throw new VolumeError('sizeMismatch', message);
     }
     return {};
   }
