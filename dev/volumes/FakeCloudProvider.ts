@@ -112,6 +112,10 @@ export class FakeCloudProvider implements VolumeProvider {
     this.markerPaths.add(path);
   }
 
+  async isVersioningEnabled(): Promise<boolean> {
+    return this.isVersioned;
+  }
+
   /** Stores an object as another client would: at any time, and with no marker for its parents. */
   putObject(path: string, bytes: Uint8Array, uploadedAt = Date.now()): WriteResult {
     this.uploadCount += 1;

@@ -1,3 +1,6 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
+
 import type { FileItem, ItemReference } from '@/lib/files/FileItem';
 import { findNameViolation, getComparisonKey } from '@/lib/files/names';
 import { getBaseName, getParentPath, isSameOrDescendantPath, joinPath, splitPath } from '@/lib/files/paths';
@@ -112,6 +115,11 @@ export class MemoryProvider implements VolumeProvider {
     const node = this.findNode(path);
     if (!node) throw new VolumeError('notFound', `No item at path=${path}`);
     node.modifiedAt = modifiedAt;
+  }
+
+  async computeSha256({ path }: FileItem, options?: CallOptions): Promise<string> {
+    options?.signal?.throwIfAborted();
+    return bytesToHex(sha256(this.getBytes(path)));
   }
 
   /** The stored array itself. Its identity changes whenever the file is written. */

@@ -8,6 +8,10 @@ import { walkTree } from '@/lib/volumes/walkTree';
 /** Content by absolute path. Null stands for an empty directory. */
 export type FileTree = Record<string, string | Uint8Array | null>;
 
+export function encodeContent(content: string | Uint8Array): Uint8Array {
+  return typeof content === 'string' ? new TextEncoder().encode(content) : content;
+}
+
 export async function getItem(provider: VolumeProvider, path: string): Promise<FileItem> {
   const item = await provider.stat({ path });
   if (!item) throw new VolumeError('notFound', `No item at path=${path} on volumeId=${provider.volumeId}`);
@@ -22,8 +26,7 @@ export async function writeFileTree(provider: VolumeProvider, tree: FileTree): P
 
     const existingItem = provider.traits.hasAtomicWrite ? null : await provider.stat({ path });
     if (existingItem) await provider.delete(existingItem);
-    const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-    await provider.write(path, createByteContent(bytes));
+    await provider.write(path, createByteContent(encodeContent(content)));
   }
 }
 

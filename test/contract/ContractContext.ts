@@ -8,6 +8,7 @@ export const CAPABILITIES = [
   'deleteRecursively',
   'listRecursively',
   'abortIncompleteWrites',
+  'isVersioningEnabled',
   'getUsage',
   'setModifiedAt',
   'getLocalUri',

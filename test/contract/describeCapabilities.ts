@@ -22,6 +22,7 @@ const TEST_DEFINITIONS: Record<Capability, (context: ContractContext) => void> =
   deleteRecursively: defineDeleteRecursivelyTests,
   listRecursively: defineListRecursivelyTests,
   abortIncompleteWrites: defineAbortIncompleteWritesTests,
+  isVersioningEnabled: defineIsVersioningEnabledTests,
   getUsage: defineGetUsageTests,
   setModifiedAt: defineSetModifiedAtTests,
   getLocalUri: defineGetLocalUriTests,
@@ -167,6 +168,14 @@ function defineAbortIncompleteWritesTests({ createVolume }: ContractContext) {
     await provider.abortIncompleteWrites(path);
 
     expect(await readTextTree(provider)).toEqual({ '/a.txt': 'a' });
+  });
+}
+
+function defineIsVersioningEnabledTests({ createVolume, isVersioned = false }: ContractContext) {
+  it('agrees with the declaration', async () => {
+    const provider = await createVolume();
+
+    expect(await provider.isVersioningEnabled()).toBe(isVersioned);
   });
 }
 

@@ -3,14 +3,14 @@ import { MemoryProvider } from '../../dev/volumes/MemoryProvider';
 import { describeProviderContract } from './describeProviderContract';
 
 describeProviderContract('MemoryProvider', () => new MemoryProvider('memory'), {
-  capabilities: ['setModifiedAt'],
+  capabilities: ['setModifiedAt', 'computeSha256'],
   hasFatRestrictions: true,
 });
 
 describeProviderContract(
   'MemoryProvider with POSIX name rules',
   () => new MemoryProvider('memory', { isCaseSensitive: true, hasFatRestrictions: false }),
-  { capabilities: ['setModifiedAt'], isCaseSensitive: true },
+  { capabilities: ['setModifiedAt', 'computeSha256'], isCaseSensitive: true },
 );
 
 for (const isVersioned of [true, false]) {
@@ -18,7 +18,7 @@ for (const isVersioned of [true, false]) {
     `FakeCloudProvider with isVersioned=${isVersioned}`,
     () => new FakeCloudProvider('bucket', { isVersioned, pageSize: 2 }),
     {
-      capabilities: ['copy', 'listRecursively'],
+      capabilities: ['copy', 'listRecursively', 'isVersioningEnabled'],
       hasAtomicWrite: true,
       isCaseSensitive: true,
       isVersioned,

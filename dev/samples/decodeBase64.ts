@@ -1,0 +1,5 @@
+/** Ignores whitespace in `base64`. */
+export function decodeBase64(base64: string): Uint8Array {
+  const binaryText = atob(base64);
+  return new Uint8Array(binaryText.length).map((_, index) => binaryText.charCodeAt(index));
+}
