@@ -4,7 +4,7 @@ export const connectionSchema = z.object({
   id: z.string(),
   kind: z.enum(['share', 'cloud']),
   name: z.string(),
-  /** Scheme, host and port, such as `https://nas.local:5006`. */
+  /** Scheme, host and port, such as `https://nas.local:5006`. For a bucket, also any path that precedes it. */
   endpoint: z.string(),
   /** The share's path on the server, or the bucket's name. */
   container: z.string(),

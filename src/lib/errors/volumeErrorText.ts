@@ -12,6 +12,7 @@ export const VOLUME_ERROR_TEXT: Record<VolumeErrorCode, ErrorText> = {
     title: 'This location is read-only',
     advice: 'Files here can be opened and copied, but not changed.',
   },
+  locked: { title: 'The file is in use', advice: 'Close it on your other devices and try again.' },
   grantRevoked: {
     title: 'Access to the SD card was turned off',
     advice: 'Allow it again to see your files.',
@@ -32,9 +33,14 @@ export const VOLUME_ERROR_TEXT: Record<VolumeErrorCode, ErrorText> = {
   offline: { title: 'Offline', advice: 'Connect to a network and try again.' },
   unreachable: { title: 'Can’t reach the server', advice: 'Check the address, and that the server is on.' },
   timeout: { title: 'The server took too long to answer', advice: 'Check your connection and try again.' },
+  serverBusy: { title: 'The server is busy', advice: 'Try again in a moment.' },
   certificate: {
     title: 'The server’s certificate isn’t trusted',
     advice: 'Check the address, or install its certificate authority in Android’s settings.',
+  },
+  tlsHandshake: {
+    title: 'The server didn’t accept an encrypted connection',
+    advice: 'Check the port. If the server has no encryption, start its address with http://.',
   },
   crossOriginRedirect: {
     title: 'The server points to another address',

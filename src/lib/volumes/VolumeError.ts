@@ -7,6 +7,7 @@ export type VolumeErrorCode =
   | 'invalidName'
   | 'accessDenied'
   | 'readOnly'
+  | 'locked'
   | 'grantRevoked'
   | 'volumeUnavailable'
   | 'diskFull'
@@ -18,7 +19,9 @@ export type VolumeErrorCode =
   | 'offline'
   | 'unreachable'
   | 'timeout'
+  | 'serverBusy'
   | 'certificate'
+  | 'tlsHandshake'
   | 'crossOriginRedirect'
   | 'clockSkew'
   | 'secretMissing'
@@ -38,5 +41,5 @@ export function hasVolumeErrorCode(error: unknown, ...codes: VolumeErrorCode[]):
 
 /** True for a failure that pauses a job instead of failing it. */
 export function isConnectivityError(error: unknown): boolean {
-  return hasVolumeErrorCode(error, 'offline', 'unreachable', 'timeout');
+  return hasVolumeErrorCode(error, 'offline', 'unreachable', 'timeout', 'serverBusy');
 }

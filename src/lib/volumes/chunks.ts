@@ -1,3 +1,4 @@
+import { VolumeError } from './VolumeError';
 import type { FileContent } from './VolumeProvider';
 
 export function concatenateChunks(chunks: Uint8Array[]): Uint8Array<ArrayBuffer> {
@@ -22,4 +23,49 @@ export function createByteContent(bytes: Uint8Array): FileContent {
     yield bytes;
   }
   return { chunks: yieldBytes(), size: bytes.length };
+}
+
+/** Yields the chunks of `content` with the abort checks and the size check that `write` promises. */
+export async function* verifyChunks(
+  path: string,
+  content: FileContent,
+  signal: AbortSignal | undefined,
+): AsyncGenerator<Uint8Array> {
+  signal?.throwIfAborted();
+  let byteCount = 0;
+  for await (const chunk of content.chunks) {
+    signal?.throwIfAborted();
+    byteCount += chunk.length;
+    yield chunk;
+  }
+  if (content.size !== null) assertSizeMatches(path, content.size, byteCount);
+}
+
+export function assertSizeMatches(path: string, expectedByteCount: number, byteCount: number): void {
+  if (byteCount === expectedByteCount) return;
+  const message = `Size mismatch for path=${path}: expected ${expectedByteCount} bytes, received ${byteCount}`;
+  throw new VolumeError('sizeMismatch', message);
+}
+
+/** Yields the same bytes in chunks of exactly `chunkByteCount`. Only the last one is shorter, and none is empty. */
+export async function* resizeChunks(
+  chunks: AsyncIterable<Uint8Array>,
+  chunkByteCount: number,
+): AsyncGenerator<Uint8Array, undefined> {
+  let buffer: Uint8Array | null = null;
+  let bufferedByteCount = 0;
+  for await (const chunk of chunks) {
+    for (let byteOffset = 0; byteOffset < chunk.length;) {
+      const slice = chunk.subarray(byteOffset, byteOffset + chunkByteCount - bufferedByteCount);
+      buffer ??= new Uint8Array(chunkByteCount);
+      buffer.set(slice, bufferedByteCount);
+      byteOffset += slice.length;
+      bufferedByteCount += slice.length;
+      if (bufferedByteCount < chunkByteCount) continue;
+      yield buffer;
+      buffer = null;
+      bufferedByteCount = 0;
+    }
+  }
+  if (buffer) yield buffer.subarray(0, bufferedByteCount);
 }

@@ -14,7 +14,10 @@ export interface FileUploadResponse {
   body: string;
 }
 
-/** The device's HTTP stack. Each method resolves for any HTTP status and rejects when no reply arrives. */
+/**
+ * The device's HTTP stack. Each method resolves for any HTTP status and rejects when no reply arrives. A failure
+ * of the local file is a `VolumeError`; any other error counts as a network failure.
+ */
 export interface HttpTransport {
   /** Buffers both bodies and always decodes gzip. */
   fetch: typeof fetch;
