@@ -1,0 +1,93 @@
+import { AppState, PermissionsAndroid } from 'react-native';
+import BackgroundActions from 'react-native-background-actions';
+
+import { delay } from '@/lib/async/delay';
+import type { BackgroundService, ProgressNotification } from '@/lib/device/BackgroundService';
+
+import { isAtLeastAndroid } from './isAtLeastAndroid';
+import { runForegroundService } from './runForegroundService';
+
+/** Android drops the updates of a notification that changes several times a second. */
+const UPDATE_INTERVAL_MS = 1000;
+/** A service that starts while the previous one shuts down can receive that one's stop. */
+const RESTART_DELAY_MS = 250;
+/** A shorter job ends before a notification is of any use, so it shows no permission prompt. */
+const PERMISSION_PROMPT_DELAY_MS = 3000;
+/** After 6 hours, Android 15 stops the service without telling JS, and an update would orphan its notification. */
+const MAX_SERVICE_DURATION_MS = 355 * 60_000;
+const PROGRESS_STEP_COUNT = 1000;
+
+export function createBackgroundService(): BackgroundService {
+  let requestedNotification: ProgressNotification | null = null;
+  let postedNotification: ProgressNotification | null = null;
+  let isSupervising = false;
+  let hasRequestedPermission = false;
+
+  async function superviseService(): Promise<void> {
+    isSupervising = true;
+    while (requestedNotification) {
+      const outcome = await runForegroundService(postUpdatesUntilStopped);
+      // Android 12 and later refuse a start while the app is in the background.
+      await (outcome === 'refused' ? waitForNextForeground() : delay(RESTART_DELAY_MS));
+    }
+    isSupervising = false;
+  }
+
+  async function postUpdatesUntilStopped(): Promise<void> {
+    const startedAt = Date.now();
+    const maxDurationMs = isAtLeastAndroid(15) ? MAX_SERVICE_DURATION_MS : Infinity;
+    postedNotification = null;
+    while (requestedNotification && Date.now() - startedAt < maxDurationMs) {
+      if (Date.now() - startedAt >= PERMISSION_PROMPT_DELAY_MS) requestPermissionOnce().catch(logFailure);
+      if (requestedNotification !== postedNotification) {
+        postedNotification = requestedNotification;
+        await postNotification(postedNotification).catch(logFailure);
+      }
+      await delay(UPDATE_INTERVAL_MS);
+    }
+  }
+
+  async function requestPermissionOnce(): Promise<void> {
+    if (hasRequestedPermission || !isAtLeastAndroid(13) || AppState.currentState !== 'active') return;
+    hasRequestedPermission = true;
+    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
+    // A notification that was posted before the grant stays hidden until it is posted again.
+    postedNotification = null;
+  }
+
+  return {
+    showProgress(notification) {
+      requestedNotification = notification;
+      if (!isSupervising) void superviseService();
+    },
+    stop() {
+      requestedNotification = null;
+    },
+  };
+}
+
+function postNotification({ title, description, progress }: ProgressNotification): Promise<void> {
+  return BackgroundActions.updateNotification({
+    taskTitle: title,
+    taskDesc: description,
+    progressBar: {
+      max: PROGRESS_STEP_COUNT,
+      value: (progress ?? 0) * PROGRESS_STEP_COUNT,
+      indeterminate: progress === null,
+    },
+  });
+}
+
+function logFailure(error: unknown): void {
+  console.warn('The progress notification failed; the service continues without it.', error);
+}
+
+function waitForNextForeground(): Promise<void> {
+  return new Promise((resolve) => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      subscription.remove();
+      resolve();
+    });
+  });
+}

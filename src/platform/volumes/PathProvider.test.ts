@@ -1,0 +1,37 @@
+import '../../../test/fakes/native/setUpNativeModules';
+
+import { getItem } from '../../../dev/volumes/fileTrees';
+import { createTextContent, expectVolumeError } from '../../../test/contract/contractFixtures';
+import { fakeDevice, INTERNAL_STORAGE_PATH } from '../../../test/fakes/native/fakeDevice';
+import { createInternalVolume } from '../../../test/fakes/native/localVolumes';
+import { readTextTree } from '../../../test/support/volumes';
+
+it('rejects with accessDenied instead of listing an unreadable directory as empty', async () => {
+  const provider = await createInternalVolume({ '/Android/data/a.txt': 'a' });
+  fakeDevice.deniedDirectoryPaths.add(`${INTERNAL_STORAGE_PATH}/Android/data`);
+
+  await expectVolumeError(provider.list('/Android/data'), 'accessDenied');
+});
+
+it('rejects a write with accessDenied without All files access', async () => {
+  const provider = await createInternalVolume();
+  fakeDevice.hasStoragePermission = false;
+
+  await expectVolumeError(provider.write('/a.txt', createTextContent('a')), 'accessDenied');
+});
+
+it('rejects when mkdir fails silently', async () => {
+  const provider = await createInternalVolume();
+  fakeDevice.errnoByOperation.create = 'EIO';
+
+  await expectVolumeError(provider.createDirectory('/docs'), 'io');
+});
+
+it('leaves only the source when a rename and its fallback copy both fail', async () => {
+  const provider = await createInternalVolume({ '/a.txt': 'a' });
+  fakeDevice.errnoByOperation = { rename: 'ENOSPC', write: 'ENOSPC' };
+
+  await expectVolumeError(provider.rename(await getItem(provider, '/a.txt'), '/b.txt'), 'diskFull');
+
+  expect(await readTextTree(provider)).toEqual({ '/a.txt': 'a' });
+});

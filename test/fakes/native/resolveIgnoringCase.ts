@@ -1,0 +1,30 @@
+import fs from 'node:fs';
+
+/** For each real directory, the last known spelling of each lower-case name. Avoids a listing per lookup. */
+const nameIndexByDirectory = new Map<string, Map<string, string>>();
+
+export function clearNameIndexes() {
+  nameIndexByDirectory.clear();
+}
+
+/** Appends each segment of `relativePath` in the spelling of an existing entry, or as given when there is none. */
+export function resolveIgnoringCase(rootDirectory: string, relativePath: string) {
+  return relativePath.split('/').filter(Boolean).reduce(resolveChild, rootDirectory);
+}
+
+function resolveChild(directory: string, name: string) {
+  const nameIndex = getNameIndex(directory);
+  const knownName = nameIndex.get(name.toLowerCase()) ?? name;
+  if (knownName !== name && fs.existsSync(`${directory}/${knownName}`)) return `${directory}/${knownName}`;
+  nameIndex.set(name.toLowerCase(), name);
+  return `${directory}/${name}`;
+}
+
+function getNameIndex(directory: string) {
+  if (!nameIndexByDirectory.has(directory)) {
+    const isDirectory = fs.existsSync(directory) && fs.statSync(directory).isDirectory();
+    const names = isDirectory ? fs.readdirSync(directory) : [];
+    nameIndexByDirectory.set(directory, new Map(names.map((name) => [name.toLowerCase(), name])));
+  }
+  return nameIndexByDirectory.get(directory);
+}
