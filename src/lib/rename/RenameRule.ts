@@ -1,0 +1,40 @@
+export const LETTER_CASES = ['unchanged', 'lower', 'upper', 'title'] as const;
+
+/** `replace` puts the number in place of the old name. */
+export const NUMBER_POSITIONS = ['none', 'before', 'after', 'replace'] as const;
+
+export type LetterCase = (typeof LETTER_CASES)[number];
+export type NumberPosition = (typeof NUMBER_POSITIONS)[number];
+
+/** Applied in this order: find and replace, letter case, number, prefix and suffix. */
+export interface RenameRule {
+  /** Plain text. Every occurrence is replaced. */
+  findText: string;
+  replacementText: string;
+  isCaseSensitive: boolean;
+  letterCase: LetterCase;
+  /** Lets find and replace and the letter case change the extension too. */
+  includesExtension: boolean;
+  numberPosition: NumberPosition;
+  /** A non-negative integer. Numbers are padded with zeros to the width of the last one. */
+  firstNumber: number;
+  /** Goes between the number and the name. */
+  numberSeparator: string;
+  prefix: string;
+  /** Goes before the extension. */
+  suffix: string;
+}
+
+/** Changes no name. */
+export const DEFAULT_RENAME_RULE: RenameRule = {
+  findText: '',
+  replacementText: '',
+  isCaseSensitive: false,
+  letterCase: 'unchanged',
+  includesExtension: false,
+  numberPosition: 'none',
+  firstNumber: 1,
+  numberSeparator: ' ',
+  prefix: '',
+  suffix: '',
+};
