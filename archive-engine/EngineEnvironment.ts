@@ -1,0 +1,14 @@
+import type { Base64Codec } from '@/lib/archives/ArchiveEngineHost';
+
+/** The part of `FileSystemSyncAccessHandle` that a spool uses. Both methods return the count of bytes moved. */
+export interface SpoolFile {
+  read(target: Uint8Array, options: { at: number }): number;
+  write(bytes: Uint8Array, options: { at: number }): number;
+}
+
+/** What a session needs from the worker that runs it. */
+export interface EngineEnvironment extends Base64Codec {
+  /** An empty file that is deleted when the session ends. */
+  createSpoolFile(): Promise<SpoolFile>;
+  loadSevenZipWasm(): ArrayBuffer;
+}

@@ -1,0 +1,60 @@
+import type { ArchiveEntry } from '@/lib/archives/ArchiveEntry';
+import { ArchiveError, type ArchiveErrorCode } from '@/lib/archives/ArchiveError';
+import type { ByteRange } from '@/lib/volumes/VolumeProvider';
+
+const ENTRY_PREFIX = '- ';
+const ERROR_PREFIX = 'ERROR: ';
+
+const ERROR_CODES: [pattern: RegExp, code: ArchiveErrorCode][] = [
+  [/wrong password/i, 'wrongPassword'],
+  [/unsupported/i, 'unsupportedArchive'],
+  [/memory/i, 'dictionaryTooLarge'],
+];
+
+/**
+ * Divides 7-Zip's output among the entries. 7-Zip logs `- name` before an entry's content and `ERROR: reason :
+ * name` after content that fails its checksum, so an entry is verified once the next one starts.
+ */
+export class ExtractionLog {
+  readonly verifiedRanges: ByteRange[] = [];
+  outputByteCount = 0;
+  error: ArchiveError | null = null;
+  private currentIndex = -1;
+
+  constructor(private readonly entries: ArchiveEntry[]) {}
+
+  addLine(line: string): void {
+    if (this.error) return;
+    if (line.startsWith(ERROR_PREFIX)) this.error = parseErrorLine(line);
+    else if (line.startsWith(ENTRY_PREFIX)) this.startEntry(line.slice(ENTRY_PREFIX.length));
+  }
+
+  /** Call when 7-Zip has exited successfully. */
+  verifyRemainingEntries(): void {
+    if (!this.error) this.verifyEntriesBefore(this.entries.length);
+  }
+
+  /** 7-Zip does not log some entries that have no content, and adds a slash to a directory's name. */
+  private startEntry(loggedName: string): void {
+    for (let index = this.currentIndex + 1; index < this.entries.length; index += 1) {
+      const name = this.entries[index]?.name;
+      if (loggedName !== name && loggedName !== `${name}/`) continue;
+      this.currentIndex = index;
+      this.verifyEntriesBefore(index);
+      return;
+    }
+    this.error = new ArchiveError('damagedArchive', `7-Zip extracted the unlisted entry name=${loggedName}`);
+  }
+
+  private verifyEntriesBefore(endIndex: number): void {
+    while (this.verifiedRanges.length < endIndex) {
+      this.verifiedRanges.push({ start: this.verifiedRanges.at(-1)?.end ?? 0, end: this.outputByteCount });
+    }
+  }
+}
+
+function parseErrorLine(line: string): ArchiveError {
+  const [reason = ''] = line.split(' : ');
+  const code = ERROR_CODES.find(([pattern]) => pattern.test(reason))?.[1] ?? 'damagedArchive';
+  return new ArchiveError(code, line);
+}

@@ -1,0 +1,101 @@
+import createSevenZip, { type FileSystem } from '7z-wasm';
+
+import type { Spool } from '../io/Spool';
+
+export interface SevenZipRun {
+  wasmBinary: ArrayBuffer;
+  archive: Spool;
+  /** The command and its switches. The archive's path is appended. */
+  commandArguments: string[];
+  /** `bytes` is a view of 7-Zip's memory, valid during the call. What this throws, `runSevenZip` throws. */
+  onOutput(bytes: Uint8Array): void;
+  /** Receives each line of standard error. It must not throw. */
+  onLogLine?(line: string): void;
+}
+
+export interface SevenZipResult {
+  hasSucceeded: boolean;
+  /** 7-Zip tried to read a password from standard input. */
+  hasPrompted: boolean;
+}
+
+/** 7-Zip names an entry that has no name of its own after the archive. */
+export const UNNAMED_ENTRY_NAME = 'bifold-unnamed-entry';
+
+const ARCHIVE_PATH = `/${UNNAMED_ENTRY_NAME}.bin`;
+const FIRST_UNUSED_DEVICE_MAJOR = 100;
+const READ_WRITE_MODE = 0o666;
+
+type DeviceTransfer = (
+  stream: unknown,
+  heap: Int8Array,
+  offset: number,
+  length: number,
+  position: number,
+) => number;
+
+interface DeviceOperations {
+  read?: DeviceTransfer;
+  write?: DeviceTransfer;
+  llseek?(stream: { position: number }, offset: number, whence: 0 | 1 | 2): number;
+}
+
+/**
+ * Runs one command in a new instance. The archive and the standard streams are Emscripten devices, so no data
+ * accumulates in its in-memory file system, and 7-Zip never creates a file from an entry's name.
+ */
+export async function runSevenZip(run: SevenZipRun): Promise<SevenZipResult> {
+  const { wasmBinary, archive, commandArguments, onOutput, onLogLine } = run;
+  const { FS, callMain } = await createSevenZip({
+    wasmBinary,
+    noFSInit: true,
+    printErr: (line) => onLogLine?.(line),
+  });
+
+  let hasPrompted = false;
+  createDevices(FS, {
+    [ARCHIVE_PATH]: {
+      read: createTransfer((target, position) => archive.readInto(target, position)),
+      llseek: (stream, offset, whence) => offset + ([0, stream.position, archive.size] as const)[whence],
+    },
+    '/stdin': {
+      read() {
+        hasPrompted = true;
+        return 0;
+      },
+    },
+    '/stdout': {
+      write: createTransfer((bytes) => {
+        onOutput(bytes);
+        return bytes.length;
+      }),
+    },
+  });
+  // These receive the file descriptors 0, 1 and 2.
+  FS.open('/stdin', 'r');
+  FS.open('/stdout', 'w');
+  FS.open('/dev/tty1', 'w');
+
+  try {
+    // The library's types omit the return value.
+    const exitCode: unknown = callMain([...commandArguments, ARCHIVE_PATH]);
+    return { hasSucceeded: exitCode === 0, hasPrompted };
+  } catch (error) {
+    // This build cannot catch C++ exceptions: each one arrives here as its address.
+    if (typeof error !== 'number') throw error;
+    return { hasSucceeded: false, hasPrompted };
+  }
+}
+
+function createDevices(fileSystem: FileSystem, operationsByPath: Record<string, DeviceOperations>): void {
+  for (const [minor, [path, operations]] of Object.entries(operationsByPath).entries()) {
+    const device = fileSystem.makedev(FIRST_UNUSED_DEVICE_MAJOR, minor);
+    fileSystem.registerDevice(device, operations);
+    fileSystem.mkdev(path, READ_WRITE_MODE, device);
+  }
+}
+
+function createTransfer(transferBytes: (bytes: Uint8Array, position: number) => number): DeviceTransfer {
+  return (_stream, heap, offset, length, position) =>
+    transferBytes(new Uint8Array(heap.buffer, offset, length), position);
+}
