@@ -1,4 +1,4 @@
-import { VolumeError } from '@/lib/volumes/VolumeError';
+import { verifyChunks } from '@/lib/volumes/chunks';
 import type { FileContent, ReadOptions, WriteOptions } from '@/lib/volumes/VolumeProvider';
 
 const CHUNK_BYTE_COUNT = 1024 * 1024;
@@ -19,16 +19,10 @@ export async function* receiveChunks(
   content: FileContent,
   { signal, onProgress }: WriteOptions,
 ): AsyncGenerator<Uint8Array> {
-  signal?.throwIfAborted();
   let byteCount = 0;
-  for await (const chunk of content.chunks) {
-    signal?.throwIfAborted();
+  for await (const chunk of verifyChunks(path, content, signal)) {
     yield chunk;
     byteCount += chunk.length;
     onProgress?.(byteCount);
-  }
-  if (content.size !== null && byteCount !== content.size) {
-    const message = `Size mismatch for path=${path}: expected ${content.size} bytes, received ${byteCount}`;
-    throw new VolumeError('sizeMismatch', message);
   }
 }
