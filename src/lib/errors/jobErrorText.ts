@@ -11,4 +11,8 @@ export const JOB_ERROR_TEXT: Record<JobErrorCode, ErrorText> = {
     title: 'A file and a folder have the same name',
     advice: 'Rename one of them, or choose Keep both.',
   },
+  journalUnwritable: {
+    title: 'The phone’s storage is too full to do this safely',
+    advice: 'Free up some space on the phone and try again.',
+  },
 };

@@ -18,7 +18,10 @@ export interface JobQueue {
   cancel(jobId: string): void;
   /** Runs the failed items again in a job that replaces the failed one, and returns that job's id. */
   retry(jobId: string, secrets?: JobSecrets): string;
-  /** Reverts a copy, a move to the trash or a rename while its undo window is open. */
+  /**
+   * Reverts a copy, a move to the trash or a rename while its undo window is open. Never rejects: what it kept
+   * or could not revert is added to the job's `outcomes`, and a failure sets its `error`.
+   */
   undo(jobId: string): Promise<void>;
   clearFinished(): void;
 }

@@ -1,3 +1,5 @@
+import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
+
 import type { TrashEntry } from './TrashEntry';
 
 /** The trash of every volume. Items enter it through a delete job and return through a restore job. */
@@ -17,4 +19,14 @@ export interface Trash {
   purgeExpired(retentionDays: number): Promise<void>;
   /** Deletes as many as it can, then rejects with the first failure. */
   deleteForever(entries: TrashEntry[]): Promise<void>;
+}
+
+/** What delete and restore jobs need as well. They pass their own `provider`, which pauses and cancels. */
+export interface TrashStore extends Trash {
+  /** Creates the entry's record and empty container. `synchronize` leaves them alone until `settleEntry`. */
+  prepareEntry(provider: VolumeProvider, entry: TrashEntry): Promise<void>;
+  /** Indexes the entry when its item is in the trash. Otherwise removes the entry, its container and its record. */
+  settleEntry(provider: VolumeProvider, entry: TrashEntry): Promise<void>;
+  /** Notifies the subscribers and stores the changes made by `settleEntry`. */
+  saveIndex(): Promise<void>;
 }

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 export interface TrashEntry {
   id: string;
   volumeId: string;
@@ -10,3 +12,14 @@ export interface TrashEntry {
   size: number;
   isDir: boolean;
 }
+
+export const trashEntrySchema = z.object({
+  id: z.string().regex(/^[a-z0-9]+$/),
+  volumeId: z.string(),
+  // A record on a card can come from anywhere, and a restore must stay inside the volume.
+  originalPath: z.string().regex(/^(\/(?!\.\.?(\/|$))[^/]+)+$/),
+  trashPath: z.string(),
+  deletedAt: z.number(),
+  size: z.number(),
+  isDir: z.boolean(),
+}) satisfies z.ZodType<TrashEntry>;

@@ -123,6 +123,9 @@ export interface VolumeProvider {
   /** Discards the server-side parts of writes to exactly `path` that never ended, as after process death. */
   abortIncompleteWrites?(path: string, options?: CallOptions): Promise<void>;
 
+  /** True only when it is certain that a `write` to a taken path keeps the old content as an older version. */
+  isVersioningEnabled?(options?: CallOptions): Promise<boolean>;
+
   getUsage?(): Promise<VolumeUsage>;
 
   setModifiedAt?(path: string, modifiedAt: number): Promise<void>;

@@ -1,0 +1,24 @@
+import { isLongTransfer } from './describeRequest';
+import type { Job } from './Job';
+
+/**
+ * The scheduler. One local and one network transfer run at a time, oldest first, since a second one would only
+ * share the same disk or link. Every other job runs at once, and a paused job holds nothing.
+ */
+export function admitJobs(jobs: Job[]): void {
+  const activeJobs = jobs.filter((job) => job.isActive);
+  for (const job of activeJobs) {
+    const { isAdmitted, pauseReason, signal } = job.control;
+    if (isAdmitted || pauseReason !== null || signal.aborted) continue;
+    if (!activeJobs.some((other) => other.control.isAdmitted && areCompeting(job, other)))
+      job.control.admit();
+  }
+}
+
+function areCompeting(first: Job, second: Job): boolean {
+  return isTransferring(first) && isTransferring(second) && first.requiresNetwork === second.requiresNetwork;
+}
+
+function isTransferring({ snapshot }: Job): boolean {
+  return !snapshot.isUndoing && isLongTransfer(snapshot.request);
+}

@@ -1,0 +1,127 @@
+import { ChangeEmitter } from '@/lib/async/ChangeEmitter';
+import { waitAtMost } from '@/lib/async/waitAtMost';
+
+import { admitJobs } from './admitJobs';
+import { assertValidRequest } from './assertValidRequest';
+import { Job } from './Job';
+import type { JobDependencies } from './JobDependencies';
+import type { JobQueue } from './JobQueue';
+import type { JobSecrets } from './JobRequest';
+import type { Journal } from './journal/Journal';
+import { copyRecords, createJournal, getJournalName, loadJournals } from './journal/openJournals';
+import { CLEANUP_TIMEOUT_MS, CleanupQueue } from './recovery/CleanupQueue';
+import type { TransferJob } from './TransferJob';
+import { getRemainingUndoMs } from './undoWindow';
+
+export function createJobQueue(dependencies: JobDependencies): JobQueue {
+  const { getProvider, journalStore, network } = dependencies;
+  const cleanupQueue = new CleanupQueue(dependencies);
+  const changes = new ChangeEmitter();
+  const jobsById = new Map<string, Job>();
+  let snapshots: TransferJob[] = [];
+  let recovery: Promise<void> | undefined;
+
+  function publishSnapshots(): void {
+    snapshots = Array.from(jobsById.values(), (job) => job.snapshot);
+    snapshots.sort((first, second) => first.createdAt - second.createdAt);
+    changes.emit();
+  }
+
+  function addJob(journal: Journal, secrets: JobSecrets = {}, journalReady = Promise.resolve()): Job {
+    const listeners = {
+      onControlChange: () => admitJobs([...jobsById.values()]),
+      onSnapshotChange: publishSnapshots,
+    };
+    const job = new Job(journal, { ...dependencies, cleanupQueue }, listeners);
+    for (const other of jobsById.values()) {
+      if (!other.isFinished) job.reservations.linkConcurrentJob(other.reservations);
+    }
+    jobsById.set(job.snapshot.id, job);
+    void job.run(secrets, journalReady);
+    return job;
+  }
+
+  function startJob(job: Job): string {
+    job.control.resume();
+    publishSnapshots();
+    return job.snapshot.id;
+  }
+
+  async function recoverJobs(): Promise<void> {
+    const isInUse = (name: string) => [...jobsById.keys()].some((jobId) => getJournalName(jobId) === name);
+    const journals = await loadJournals(journalStore, isInUse);
+    const cleanups = journals.map((journal) => cleanupQueue.cleanUp(journal));
+    for (const journal of journals) {
+      if (!journal.header.hasEnded) addJob(journal).control.pause('interrupted');
+    }
+    await waitAtMost(Promise.all(cleanups), CLEANUP_TIMEOUT_MS);
+  }
+
+  async function takeOverJournal(failedJournal: Journal, journal: Journal): Promise<void> {
+    await cleanupQueue.withdraw(failedJournal);
+    await copyRecords(failedJournal, journal);
+    await failedJournal.file.deleteFile();
+  }
+
+  network.subscribe(() => {
+    for (const job of jobsById.values()) {
+      if (job.isActive) job.control.handleNetworkChange();
+    }
+    cleanupQueue.retryAll();
+  });
+
+  return {
+    getJobs: () => snapshots,
+    subscribe: (listener) => changes.subscribe(listener),
+    recoverInterruptedJobs: () => (recovery ??= recoverJobs()),
+
+    enqueue(request, secrets) {
+      assertValidRequest(request, getProvider);
+      // A card announces its return with no event.
+      cleanupQueue.retryAll();
+      return startJob(addJob(createJournal(journalStore, request), secrets));
+    },
+
+    async waitUntilFinished(jobId) {
+      const job = jobsById.get(jobId);
+      if (!job) throw new RangeError(`No job with jobId=${jobId}`);
+      await changes.waitUntil(() => job.isFinished);
+      return job.snapshot;
+    },
+
+    pause(jobId) {
+      const job = jobsById.get(jobId);
+      if (job && !job.isFinished) job.control.pause('user');
+    },
+
+    resume(jobId) {
+      const job = jobsById.get(jobId);
+      if (job?.snapshot.pauseReason) job.control.resume();
+    },
+
+    cancel(jobId) {
+      const job = jobsById.get(jobId);
+      if (job?.isActive) job.control.cancel();
+    },
+
+    retry(jobId, secrets) {
+      const failedJob = jobsById.get(jobId);
+      if (failedJob?.snapshot.state !== 'failed') return jobId;
+      jobsById.delete(jobId);
+      const journal = createJournal(journalStore, failedJob.snapshot.request);
+      return startJob(addJob(journal, secrets, takeOverJournal(failedJob.journal, journal)));
+    },
+
+    async undo(jobId) {
+      const job = jobsById.get(jobId);
+      if (job && getRemainingUndoMs(job.snapshot, Date.now()) > 0) await job.undo();
+    },
+
+    clearFinished() {
+      for (const [jobId, job] of jobsById) {
+        if (!job.isActive) jobsById.delete(jobId);
+      }
+      publishSnapshots();
+    },
+  };
+}

@@ -1,0 +1,84 @@
+import type { JournalFile } from './JournalFile';
+import type { JournalHeader } from './JournalHeader';
+import type { DestinationRecord, JournalRecord, WriteRecord } from './journalRecords';
+
+export const HEADER_ID = 0;
+
+type RecordType = JournalRecord['type'];
+type RecordOfType<Type extends RecordType> = Extract<JournalRecord, { type: Type }>;
+
+/**
+ * What one job has done and is about to do, in memory and in its file. Each line is `[id, fields]`: the first
+ * line with an id holds a whole record, and later ones hold only the changed fields.
+ */
+export class Journal {
+  private readonly recordsByKey = new Map<string, JournalRecord>();
+  private readonly idsByRecord = new WeakMap<JournalRecord, number>();
+  private readonly versionWritesBySourcePath = new Map<string, WriteRecord[]>();
+  private lastId = HEADER_ID;
+
+  constructor(
+    readonly file: JournalFile,
+    readonly header: JournalHeader,
+  ) {}
+
+  findRecord<Type extends RecordType>(type: Type, key: string): RecordOfType<Type> | undefined {
+    const record = this.recordsByKey.get(`${type}:${key}`);
+    return record && hasType(record, type) ? record : undefined;
+  }
+
+  getRecords<Type extends RecordType>(...types: Type[]): RecordOfType<Type>[] {
+    return [...this.recordsByKey.values()].filter((record): record is RecordOfType<Type> =>
+      types.some((type) => hasType(record, type)),
+    );
+  }
+
+  getAllRecords(): Iterable<JournalRecord> {
+    return this.recordsByKey.values();
+  }
+
+  /** The files and directories that stand at the destination. */
+  getCommittedRecords(): DestinationRecord[] {
+    return this.getRecords('directory', 'write').filter(({ state }) => state === 'committed');
+  }
+
+  /** The most recent copy of any version of the object at `sourcePath`. */
+  findLastCommittedWrite(sourcePath: string): WriteRecord | undefined {
+    return this.versionWritesBySourcePath.get(sourcePath)?.findLast(({ state }) => state === 'committed');
+  }
+
+  /** Assigns `changes` to `record` at once, and resolves when they are in the file. */
+  saveRecord<Saved extends JournalRecord>(record: Saved, changes: Partial<Saved> = {}): Promise<void> {
+    Object.assign(record, changes);
+    const knownId = this.idsByRecord.get(record);
+    if (knownId !== undefined) return this.appendFields(knownId, changes);
+
+    this.registerRecord(this.lastId + 1, record);
+    return this.appendFields(this.lastId, record);
+  }
+
+  /** Adds a record in memory only. It replaces an earlier one of the same type and key. */
+  registerRecord(id: number, record: JournalRecord): void {
+    this.recordsByKey.set(`${record.type}:${record.key}`, record);
+    this.idsByRecord.set(record, id);
+    this.lastId = Math.max(this.lastId, id);
+    if (record.type !== 'write' || record.source.remoteId === undefined) return;
+
+    const versionWrites = this.versionWritesBySourcePath.get(record.source.path) ?? [];
+    versionWrites.push(record);
+    this.versionWritesBySourcePath.set(record.source.path, versionWrites);
+  }
+
+  saveHeader(changes: Partial<JournalHeader>): Promise<void> {
+    Object.assign(this.header, changes);
+    return this.appendFields(HEADER_ID, changes);
+  }
+
+  private appendFields(id: number, fields: object): Promise<void> {
+    return this.file.appendLine(JSON.stringify([id, fields]));
+  }
+}
+
+function hasType<Type extends RecordType>(record: JournalRecord, type: Type): record is RecordOfType<Type> {
+  return record.type === type;
+}

@@ -1,0 +1,42 @@
+import { groupByDepth } from '@/lib/files/groupItems';
+import { getBaseName, getParentPath, ROOT_PATH } from '@/lib/files/paths';
+import type { TrashEntry } from '@/lib/trash/TrashEntry';
+
+import { getDestination } from '../describeRequest';
+import type { RestoreRequest } from '../JobRequest';
+import type { OperationContext } from '../OperationContext';
+import { runItem } from '../runItem';
+import { moveItems } from '../transfer/moveItems';
+import { createTransfer, type Transfer } from '../transfer/Transfer';
+import type { DestinationDirectory } from '../write/DestinationDirectory';
+import { openDestination, openDirectoryPath } from '../write/openDirectories';
+
+/** The entries leave the trash's index when the journal is settled. */
+export async function runRestore(context: OperationContext, request: RestoreRequest): Promise<void> {
+  const { volumeId } = getDestination(request);
+  // Shallowest first, so that a directory is back before an item that was deleted from it.
+  for (const entries of groupByDepth(request.entries, ({ originalPath }) => originalPath)) {
+    const root = await openDestination(context, { volumeId, path: ROOT_PATH });
+    const transfers: Transfer[] = [];
+    for (const entry of entries) {
+      const source = { path: entry.originalPath };
+      const transfer = await runItem(context, source, () => prepareTransfer(context, root, entry));
+      if (transfer) transfers.push(transfer);
+    }
+    await moveItems(context, transfers);
+  }
+}
+
+/** Null when the item is no longer in the trash. */
+async function prepareTransfer(
+  context: OperationContext,
+  root: DestinationDirectory,
+  entry: TrashEntry,
+): Promise<Transfer | null> {
+  // The journal is ordered, and the move awaits a later line of it.
+  void context.journal.saveRecord({ type: 'trash', key: entry.id, entry, state: 'moving' });
+  const item = await root.provider.stat({ path: entry.trashPath });
+  if (!item) return null;
+  const directory = await openDirectoryPath(context, root, getParentPath(entry.originalPath));
+  return createTransfer(item, directory, 'keepBoth', getBaseName(entry.originalPath));
+}

@@ -1,0 +1,69 @@
+import { hasVolumeErrorCode, VolumeError } from '@/lib/volumes/VolumeError';
+
+import type { JobDependencies } from '../JobDependencies';
+import type { Journal } from '../journal/Journal';
+import { MAX_PROBE_DELAY_MS } from '../runtime/ReachabilityProbe';
+import { settleJournal } from './settleJournal';
+
+/** How long the user waits for a cleanup. A slower one goes on in the background. */
+export const CLEANUP_TIMEOUT_MS = 3000;
+/** After this long, a volume that never came back is taken to be gone. */
+const MAX_JOURNAL_AGE_MS = 90 * 24 * 60 * 60 * 1000;
+
+/**
+ * Settles the journals of jobs that are not running, and deletes those of jobs that have ended. A journal whose
+ * volume does not answer stays queued, and stays on disk for the next start-up.
+ */
+export class CleanupQueue {
+  private readonly waitingJournals = new Set<Journal>();
+  private readonly runningAttempts = new Map<Journal, Promise<void>>();
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(private readonly dependencies: JobDependencies) {}
+
+  /** Resolves after one attempt, whatever its result. */
+  cleanUp(journal: Journal): Promise<void> {
+    this.waitingJournals.delete(journal);
+    const attempt = this.settleAndDelete(journal)
+      .catch((error: unknown) => this.postpone(journal, error))
+      .finally(() => this.runningAttempts.delete(journal));
+    this.runningAttempts.set(journal, attempt);
+    return attempt;
+  }
+
+  retryAll(): void {
+    clearTimeout(this.retryTimer);
+    for (const journal of [...this.waitingJournals]) void this.cleanUp(journal);
+  }
+
+  /** Hands `journal` over to a job that is about to run with it. */
+  async withdraw(journal: Journal): Promise<void> {
+    while (this.runningAttempts.has(journal)) await this.runningAttempts.get(journal);
+    this.waitingJournals.delete(journal);
+    if (this.waitingJournals.size === 0) clearTimeout(this.retryTimer);
+  }
+
+  private async settleAndDelete(journal: Journal): Promise<void> {
+    const { getProvider, network, trash } = this.dependencies;
+    await settleJournal(journal, {
+      trash,
+      getProvider(volumeId) {
+        const provider = getProvider(volumeId);
+        if (!provider.traits.requiresNetwork || network.isOnline()) return provider;
+        throw new VolumeError('offline', `Cannot clean up volumeId=${volumeId} without a network`);
+      },
+    });
+    if (journal.header.hasEnded) await journal.file.deleteFile();
+  }
+
+  private async postpone(journal: Journal, error: unknown): Promise<void> {
+    const { jobId, hasEnded, createdAt } = journal.header;
+    if (!(error instanceof VolumeError)) console.warn(`Cannot clean up after jobId=${jobId}`, error);
+    if (hasEnded && Date.now() - createdAt > MAX_JOURNAL_AGE_MS) return journal.file.deleteFile();
+
+    this.waitingJournals.add(journal);
+    if (!hasVolumeErrorCode(error, 'unreachable', 'timeout')) return;
+    clearTimeout(this.retryTimer);
+    this.retryTimer = setTimeout(() => this.retryAll(), MAX_PROBE_DELAY_MS);
+  }
+}

@@ -1,0 +1,98 @@
+import { ChangeEmitter } from '@/lib/async/ChangeEmitter';
+import { createTimeSlicer } from '@/lib/async/createTimeSlicer';
+import { isConnectivityError } from '@/lib/volumes/VolumeError';
+import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
+
+import type { PauseReason } from '../TransferJob';
+import { ReachabilityProbe } from './ReachabilityProbe';
+
+/** Decides whether one job may run. Its operation calls `waitUntilRunnable` before each request and chunk. */
+export class JobControl {
+  readonly changes = new ChangeEmitter();
+  /** A job does nothing before its first `resume`. */
+  pauseReason: PauseReason | null = 'interrupted';
+  /** The scheduler has let the job run. A pause takes this away, so a paused job blocks no other. */
+  isAdmitted = false;
+  /** A listing taken at a lower count predates a pause, and may be hours old. */
+  pauseCount = 0;
+  private readonly abortController = new AbortController();
+  private readonly probe = new ReachabilityProbe(() => this.resume());
+  private readonly yieldWhenDue = createTimeSlicer();
+  private pendingYield: Promise<void> | null = null;
+
+  /** `isOffline` is true while the job needs a network and the device has none. */
+  constructor(private readonly isOffline: () => boolean) {}
+
+  get signal(): AbortSignal {
+    return this.abortController.signal;
+  }
+
+  get isWaitingForConnection(): boolean {
+    return this.pauseReason === 'offline' || this.pauseReason === 'unreachable';
+  }
+
+  admit(): void {
+    this.isAdmitted = true;
+    this.changes.emit();
+  }
+
+  pause(reason: PauseReason): void {
+    this.isAdmitted = false;
+    this.pauseCount += 1;
+    this.setPauseReason(reason);
+  }
+
+  resume(): void {
+    this.setPauseReason(this.isOffline() ? 'offline' : null);
+  }
+
+  cancel(): void {
+    this.probe.stop();
+    this.abortController.abort();
+    this.changes.emit();
+  }
+
+  handleNetworkChange(): void {
+    if (this.isWaitingForConnection) this.resume();
+    else if (this.pauseReason === null && this.isOffline()) this.pause('offline');
+  }
+
+  /** Also lets touches and rendering run when a time slice has elapsed. Rejects once the job is cancelled. */
+  async waitUntilRunnable(): Promise<void> {
+    // Concurrent callers share one timer. With one each, they would run a slice each, back to back.
+    this.pendingYield ??= this.yieldWhenDue().then(() => {
+      this.pendingYield = null;
+    });
+    await this.pendingYield;
+    await this.changes.waitUntil(() => this.isAdmitted || this.signal.aborted);
+    this.signal.throwIfAborted();
+  }
+
+  /** Pauses the job when `error` is a connectivity error, and rethrows any other. */
+  pauseOrRethrow(error: unknown, provider: VolumeProvider): void {
+    this.signal.throwIfAborted();
+    if (!isConnectivityError(error)) throw error;
+    if (this.pauseReason !== null) return;
+
+    this.pause(this.isOffline() ? 'offline' : 'unreachable');
+    if (this.pauseReason === 'unreachable' && !this.signal.aborted) this.probe.start(provider);
+  }
+
+  /** Repeats `sendRequest` after each outage. */
+  async runResumable<Result>(provider: VolumeProvider, sendRequest: () => Promise<Result>): Promise<Result> {
+    for (;;) {
+      await this.waitUntilRunnable();
+      try {
+        return await sendRequest();
+      } catch (error) {
+        this.pauseOrRethrow(error, provider);
+      }
+    }
+  }
+
+  private setPauseReason(reason: PauseReason | null): void {
+    this.probe.stop();
+    this.pauseReason = reason;
+    this.changes.emit();
+  }
+}

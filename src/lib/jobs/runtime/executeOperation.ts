@@ -1,0 +1,78 @@
+import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
+
+import { getDestination, getVolumeIds } from '../describeRequest';
+import type { JobDependencies } from '../JobDependencies';
+import type { OperationContext } from '../OperationContext';
+import { settleJournal } from '../recovery/settleJournal';
+import { createWriteLimiter } from '../write/createWriteLimiter';
+import { createJobProvider } from './createJobProvider';
+import { MediaScanQueue } from './MediaScanQueue';
+import { TaskGroup } from './TaskGroup';
+
+export type Operation = (context: OperationContext) => Promise<void>;
+
+export type JobParts = Pick<
+  OperationContext,
+  'control' | 'journal' | 'progress' | 'reservations' | 'secrets'
+>;
+
+/** Runs `operation` to its end, again after each outage that it cannot bridge. Leaves no task running. */
+export async function executeOperation(
+  operation: Operation,
+  jobParts: JobParts,
+  dependencies: JobDependencies,
+): Promise<void> {
+  const { control, journal } = jobParts;
+  for (;;) {
+    await control.waitUntilRunnable();
+    const context = createContext(jobParts, dependencies);
+    try {
+      await prepareRun(context);
+      return await operation(context).finally(() => context.tasks.drain());
+    } catch (error) {
+      control.pauseOrRethrow(
+        error,
+        dependencies.getProvider(getDestination(journal.header.request).volumeId),
+      );
+    } finally {
+      context.mediaScans.flush();
+    }
+  }
+}
+
+function createContext(
+  jobParts: JobParts,
+  { getProvider, trash, archives }: JobDependencies,
+): OperationContext {
+  const { control, journal } = jobParts;
+  const jobProviders = new Map<string, VolumeProvider>();
+  const concurrencies = getVolumeIds(journal.header.request).map(
+    (id) => getProvider(id).traits.maxConcurrency,
+  );
+  return {
+    ...jobParts,
+    signal: control.signal,
+    getProvider(volumeId) {
+      const jobProvider = jobProviders.get(volumeId) ?? createJobProvider(getProvider(volumeId), control);
+      jobProviders.set(volumeId, jobProvider);
+      return jobProvider;
+    },
+    tasks: new TaskGroup(),
+    limitWrite: createWriteLimiter(Math.max(...concurrencies)),
+    mediaScans: new MediaScanQueue(),
+    trash,
+    archives,
+  };
+}
+
+/** Finishes what an earlier run left open, and gives each item the name that it had in that run. */
+async function prepareRun(context: OperationContext): Promise<void> {
+  const { journal, control, progress, reservations } = context;
+  progress.reset();
+  await settleJournal(journal, context);
+  const provider = context.getProvider(getDestination(journal.header.request).volumeId);
+  for (const { path, key } of journal.getCommittedRecords()) {
+    reservations.reservePath(provider, path, key);
+    await control.waitUntilRunnable();
+  }
+}

@@ -1,0 +1,40 @@
+import { getComparisonKey } from '@/lib/files/names';
+import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
+
+/**
+ * The destination paths that one job has given to its items. The job never writes over a path that it gave to
+ * another item, or that a job active at the same time has reserved.
+ */
+export class PathReservations {
+  private readonly itemKeysByPath = new Map<string, string>();
+  private readonly protectedPaths = new Set<string>();
+  private readonly concurrentReservations: Map<string, string>[] = [];
+
+  /** Makes each job see the other's paths, also after the other has finished. */
+  linkConcurrentJob(other: PathReservations): void {
+    this.concurrentReservations.push(other.itemKeysByPath);
+    other.concurrentReservations.push(this.itemKeysByPath);
+  }
+
+  reservePath(provider: VolumeProvider, path: string, itemKey: string): void {
+    this.itemKeysByPath.set(getPathKey(provider, path), itemKey);
+  }
+
+  /** Keeps every item of this job away from `path`. Other jobs are not affected. */
+  protectPath(provider: VolumeProvider, path: string): void {
+    this.protectedPaths.add(getPathKey(provider, path));
+  }
+
+  isReservedForOtherItem(provider: VolumeProvider, path: string, itemKey: string): boolean {
+    const pathKey = getPathKey(provider, path);
+    return this.protectedPaths.has(pathKey) || (this.itemKeysByPath.get(pathKey) ?? itemKey) !== itemKey;
+  }
+
+  isReservedByOtherJob(provider: VolumeProvider, path: string): boolean {
+    return this.concurrentReservations.some((paths) => paths.has(getPathKey(provider, path)));
+  }
+}
+
+function getPathKey({ volumeId, traits }: VolumeProvider, path: string): string {
+  return volumeId + getComparisonKey(path, traits);
+}

@@ -1,0 +1,50 @@
+import { forEachConcurrently } from '@/lib/async/forEachConcurrently';
+import { groupByDepth } from '@/lib/files/groupItems';
+import { getBaseName, getParentPath } from '@/lib/files/paths';
+import { hasVolumeErrorCode } from '@/lib/volumes/VolumeError';
+import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
+
+import type { OperationContext } from '../OperationContext';
+import { reportItemError } from '../runItem';
+
+/** Deepest first. A directory that remains is reported, unless an outcome below it already says why. */
+export async function removeEmptyDirectories(
+  context: OperationContext,
+  provider: VolumeProvider,
+  paths: string[],
+): Promise<void> {
+  if (paths.length === 0) return;
+  const { volumeId, traits } = provider;
+  const nonEmptyPaths = new Set(
+    context.progress.outcomes
+      .filter((outcome) => outcome.kind !== 'failed' || outcome.error !== 'notFound')
+      .map(({ path }) => getParentPath(path)),
+  );
+
+  async function tryRemove(path: string): Promise<boolean> {
+    try {
+      await provider.delete({
+        volumeId,
+        path,
+        name: getBaseName(path),
+        isDir: true,
+        size: 0,
+        modifiedAt: null,
+      });
+      return true;
+    } catch (error) {
+      if (hasVolumeErrorCode(error, 'notEmpty')) {
+        context.progress.addOutcome({ path, kind: 'kept', reason: 'notEmpty' });
+      } else {
+        reportItemError(context, { path }, error);
+      }
+      return false;
+    }
+  }
+
+  for (const level of groupByDepth(paths, (path) => path).reverse()) {
+    await forEachConcurrently(level, traits.maxConcurrency, async (path) => {
+      if (nonEmptyPaths.has(path) || !(await tryRemove(path))) nonEmptyPaths.add(getParentPath(path));
+    });
+  }
+}

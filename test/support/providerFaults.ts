@@ -1,0 +1,59 @@
+import { collectBytes, createByteContent } from '@/lib/volumes/chunks';
+import { VolumeError, type VolumeErrorCode } from '@/lib/volumes/VolumeError';
+import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
+
+import { interceptCall, interceptCalls, type ProviderCall } from './interceptCalls';
+
+export function createInjectedError(code: VolumeErrorCode) {
+  return new VolumeError(code, `Injected fault code=${code}`);
+}
+
+export function failCall(
+  provider: VolumeProvider,
+  method: string,
+  callNumber: number,
+  code: VolumeErrorCode,
+) {
+  return interceptCall(provider, method, callNumber, () => Promise.reject(createInjectedError(code)));
+}
+
+export function failEveryCall(provider: VolumeProvider, method: string, code: VolumeErrorCode) {
+  return interceptCalls(provider, (call) =>
+    call.method === method ? Promise.reject(createInjectedError(code)) : call.proceed(),
+  );
+}
+
+/** Stores the first half of a `write` call's content, and reports success. */
+export async function writeFirstHalf({ args: [path, content], proceed }: ProviderCall) {
+  const bytes = await collectBytes(content.chunks);
+  return proceed(path, createByteContent(bytes.subarray(0, Math.floor(bytes.length / 2))));
+}
+
+export function truncateWrites(provider: VolumeProvider) {
+  return interceptCalls(provider, (call) =>
+    call.method === 'write' ? writeFirstHalf(call) : call.proceed(),
+  );
+}
+
+/** Holds one call before it runs. `reached` resolves when it arrives, and `release` lets it proceed. */
+export function blockCall(provider: VolumeProvider, method: string, callNumber = 1) {
+  let markReached: () => void;
+  let release: () => void;
+  const reached = new Promise<void>((resolve) => (markReached = resolve));
+  const released = new Promise<void>((resolve) => (release = resolve));
+  const volume = interceptCall(provider, method, callNumber, async (call) => {
+    markReached();
+    await released;
+    return call.proceed();
+  });
+  return { volume, reached, release };
+}
+
+export function recordCalls(provider: VolumeProvider) {
+  const calls: ProviderCall[] = [];
+  const volume = interceptCalls(provider, (call) => {
+    calls.push(call);
+    return call.proceed();
+  });
+  return { volume, getCalls: (method: string) => calls.filter((call) => call.method === method) };
+}
