@@ -154,6 +154,13 @@ describe.each([
     expect(await readTextTree(provider)).toEqual(tree);
   });
 
+  it('rejects with accessDenied instead of listing an unreadable directory as empty', async () => {
+    const provider = await createVolume({ '/Android/data/a.txt': 'a' });
+    fakeDevice.deniedDirectoryPaths.add(`${CARD_PATH}/Android/data`);
+
+    await expectVolumeError(provider.list('/Android/data'), 'accessDenied');
+  });
+
   it('rejects with accessDenied when Android refuses a delete', async () => {
     const provider = await createVolume({ '/Android/data/a.txt': 'a' });
     fakeDevice.deniedDirectoryPaths.add(`${CARD_PATH}/Android/data`);

@@ -1,9 +1,9 @@
-import { moveFile, readDir, touch } from '@dr.pogodin/react-native-fs';
+import { moveFile, touch } from '@dr.pogodin/react-native-fs';
 import { Directory } from 'expo-file-system';
 import { FileSystem } from 'react-native-file-access';
 
 import type { FileItem } from '@/lib/files/FileItem';
-import { getBaseName, getParentPath, joinPath } from '@/lib/files/paths';
+import { getBaseName, getParentPath } from '@/lib/files/paths';
 import type { CallOptions, WriteResult } from '@/lib/volumes/VolumeProvider';
 
 import { createAtUnusedPath } from './createAtUnusedPath';
@@ -12,25 +12,6 @@ import { createFileUri } from './uris';
 
 /** A volume that the app reaches by file path. */
 export class PathProvider extends LocalProvider {
-  /** Uses react-native-fs because the other libraries report an unreadable directory as empty. */
-  async list(path: string, options?: CallOptions): Promise<FileItem[]> {
-    options?.signal?.throwIfAborted();
-    try {
-      const entries = await readDir(this.getAbsolutePath(path));
-      return entries.map((entry) => ({
-        volumeId: this.volumeId,
-        path: joinPath(path, entry.name),
-        name: entry.name,
-        isDir: entry.isDirectory(),
-        size: entry.isDirectory() ? 0 : entry.size,
-        modifiedAt: entry.mtime?.getTime() ?? null,
-      }));
-    } catch (error) {
-      await this.getItem(path, 'directory');
-      return this.throwTranslatedError(error, [], 'accessDenied');
-    }
-  }
-
   async rename(item: FileItem, newPath: string, options?: CallOptions): Promise<WriteResult> {
     options?.signal?.throwIfAborted();
     await createAtUnusedPath(this, newPath, async () => {

@@ -2,19 +2,18 @@ import { Directory } from 'expo-file-system';
 import { FileSystem } from 'react-native-file-access';
 
 import type { FileItem } from '@/lib/files/FileItem';
-import { getBaseName, getParentPath, joinPath, ROOT_PATH } from '@/lib/files/paths';
+import { getBaseName, getParentPath, ROOT_PATH } from '@/lib/files/paths';
 import { VolumeError } from '@/lib/volumes/VolumeError';
 import type { CallOptions, WriteResult } from '@/lib/volumes/VolumeProvider';
 
 import { createAtUnusedPath } from './createAtUnusedPath';
-import { createLocalItem } from './localItems';
 import { LocalProvider } from './LocalProvider';
 import { createDocumentUri, getCardMountPath, parseDocumentUri } from './uris';
 
 /** With any other MIME type, Android appends that type's extension to the name. */
 const NEW_FILE_MIME_TYPE = 'application/octet-stream';
 
-/** An SD card that the app reaches through the Storage Access Framework (SAF), with a grant for its root. */
+/** An SD card that is writable only through the Storage Access Framework (SAF), with a grant for its root. */
 export class SafProvider extends LocalProvider {
   private readonly treeUri: string;
 
@@ -28,15 +27,10 @@ export class SafProvider extends LocalProvider {
     return FileSystem.exists(this.getLocalUri(ROOT_PATH));
   }
 
-  async list(path: string, options?: CallOptions): Promise<FileItem[]> {
-    options?.signal?.throwIfAborted();
-    const fileStats = await this.callNative([path], () => FileSystem.statDir(this.getLocalUri(path)));
-    // A missing directory, a removed card and a revoked grant all list as empty.
-    await this.getItem(path, 'directory');
-    // A child that is deleted during the listing has a null filename.
-    return fileStats
-      .filter((fileStat) => fileStat.filename)
-      .map((fileStat) => createLocalItem(this.volumeId, joinPath(path, fileStat.filename), fileStat));
+  /** Lists by path: SAF needs four queries per child, and reports every failure as an empty directory. */
+  override async list(path: string, options?: CallOptions): Promise<FileItem[]> {
+    await this.assertAvailable();
+    return super.list(path, options);
   }
 
   async rename({ path }: FileItem, newPath: string, options?: CallOptions): Promise<WriteResult> {

@@ -1,21 +1,37 @@
-import { type FileStat, FileSystem } from 'react-native-file-access';
+import { readDir } from '@dr.pogodin/react-native-fs';
+import { FileSystem } from 'react-native-file-access';
 
-import type { FileItem } from '@/lib/files/FileItem';
-import { getBaseName } from '@/lib/files/paths';
+import type { DirectoryLocation, FileItem } from '@/lib/files/FileItem';
+import { getBaseName, joinPath } from '@/lib/files/paths';
 
 import { hasNativeErrorCode } from '../nativeErrors';
 
-export function createLocalItem(volumeId: string, path: string, fileStat: FileStat): FileItem {
-  const isDir = fileStat.type === 'directory';
-  // react-native-fs lists dates through fractional seconds. The same rounding keeps `stat` equal to `list`.
-  const modifiedAt = Math.trunc((fileStat.lastModified / 1000) * 1000) || null;
-  return { volumeId, path, name: getBaseName(path), isDir, size: isDir ? 0 : fileStat.size, modifiedAt };
+/** Uses react-native-fs because the other libraries report an unreadable directory as empty. */
+export async function listLocalItems(
+  directory: DirectoryLocation,
+  absolutePath: string,
+): Promise<FileItem[]> {
+  return (await readDir(absolutePath)).map((entry) => ({
+    volumeId: directory.volumeId,
+    path: joinPath(directory.path, entry.name),
+    name: entry.name,
+    isDir: entry.isDirectory(),
+    size: entry.isDirectory() ? 0 : entry.size,
+    modifiedAt: entry.mtime?.getTime() ?? null,
+  }));
 }
 
 /** Null when nothing is visible at `nativePath`, which is an absolute path or a document URI. */
-export async function statNativePath(nativePath: string): Promise<FileStat | null> {
+export async function statLocalItem(
+  { volumeId, path }: Pick<FileItem, 'volumeId' | 'path'>,
+  nativePath: string,
+): Promise<FileItem | null> {
   try {
-    return await FileSystem.stat(nativePath);
+    const { type, size, lastModified } = await FileSystem.stat(nativePath);
+    const isDir = type === 'directory';
+    // `readDir` passes dates through fractional seconds. The same rounding keeps both results equal.
+    const modifiedAt = Math.trunc((lastModified / 1000) * 1000) || null;
+    return { volumeId, path, name: getBaseName(path), isDir, size: isDir ? 0 : size, modifiedAt };
   } catch (error) {
     if (hasNativeErrorCode(error, 'ENOENT')) return null;
     throw error;

@@ -1,6 +1,6 @@
 import { File, FileMode } from 'expo-file-system';
 
-import { VolumeError } from '@/lib/volumes/VolumeError';
+import { verifyChunks } from '@/lib/volumes/chunks';
 import type { FileContent, WriteOptions } from '@/lib/volumes/VolumeProvider';
 
 interface ChunkWriteOptions extends WriteOptions {
@@ -17,17 +17,12 @@ export async function writeFileChunks(
   const handle = await callNative(() => new File(uri).open(FileMode.Append));
   let byteCount = 0;
   try {
-    for await (const chunk of content.chunks) {
-      signal?.throwIfAborted();
+    for await (const chunk of verifyChunks(uri, content, signal)) {
       await callNative(() => handle.writeBytes(chunk));
       byteCount += chunk.length;
       onProgress?.(byteCount);
     }
   } finally {
     await callNative(() => handle.close());
-  }
-  if (content.size !== null && byteCount !== content.size) {
-    const message = `Size mismatch for uri=${uri}: expected ${content.size} bytes, received ${byteCount}`;
-    throw new VolumeError('sizeMismatch', message);
   }
 }

@@ -23,6 +23,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 const REACT_NATIVE_MODULES = {
   FileAccess: fileAccessModule,
   PermissionsAndroid: permissionsModule,
+  QuickBase64: {
+    base64FromArrayBuffer: (buffer: ArrayBuffer) => Buffer.from(buffer).toString('base64'),
+    base64ToArrayBuffer: (text: string) => Uint8Array.from(Buffer.from(text, 'base64')).buffer,
+  },
+  RNCWebViewModule: {},
   ReactNativeFs: reactNativeFsModule,
   RNBackgroundActions: backgroundActionsModule,
 };
