@@ -1,8 +1,9 @@
-import { splitIntoBatches } from '@/lib/async/splitIntoBatches';
+import { MAX_BATCH_SIZE } from '@/lib/async/splitIntoBatches';
 import type { FileItem } from '@/lib/files/FileItem';
-import { createUniqueName, getComparisonKey, type NameRules, sanitizeName } from '@/lib/files/names';
+import type { NameRules } from '@/lib/files/names';
 
 import { assignSides, type BySide, getOtherSide, type Side, SIDES } from './Comparison';
+import { CopyIndex } from './CopyIndex';
 
 export interface MatchListener {
   onPaired(items: BySide<FileItem>, parentPaths: BySide<string>): void;
@@ -44,36 +45,20 @@ export class DirectoryPair {
       if (this.unpairedItems.A.size > 0 && this.unpairedItems.B.size > 0) yield* this.pairWithCopies(side);
     }
     for (const side of SIDES) {
-      if (this.unpairedItems[side].size === 0) continue;
       yield* visitInBatches(this.unpairedItems[side].values(), (item) =>
         this.listener.onUnpaired(side, item, this.paths),
       );
     }
   }
 
-  /**
-   * Pairs each item of `side` with the item that has the name its copy would get on the other side: sanitized,
-   * numbered by "keep both" when taken, and in any case where that volume ignores case.
-   */
   private *pairWithCopies(side: Side): BatchedWork {
     const otherSide = getOtherSide(side);
-    const rules = this.nameRules[otherSide];
-    const getKey = (name: string) => getComparisonKey(name, rules);
-    const takenKeys = new Set<string>();
-    const candidates = new Map<string, FileItem>();
-    const isTaken = (name: string) => takenKeys.has(getKey(name));
-
-    yield* visitInBatches(this.pairedItems, (items) => takenKeys.add(getKey(items[otherSide].name)));
-    yield* visitInBatches(this.unpairedItems[otherSide].values(), (item) =>
-      candidates.set(getKey(item.name), item),
-    );
+    const copyIndex = new CopyIndex(this.nameRules[otherSide]);
+    yield* visitInBatches(this.pairedItems, (items) => copyIndex.markPaired(items[otherSide]));
+    yield* visitInBatches(this.unpairedItems[otherSide].values(), (item) => copyIndex.addCandidate(item));
     yield* visitInBatches(this.unpairedItems[side].values(), (item) => {
-      const copyKey = getKey(
-        createUniqueName(sanitizeName(item.name, item.isDir, rules), item.isDir, isTaken),
-      );
-      const counterpart = candidates.get(copyKey);
+      const counterpart = copyIndex.takeCopyOf(item);
       if (!counterpart) return;
-      takenKeys.add(copyKey);
       this.unpairedItems[side].delete(getExactKey(item));
       this.pairItems(side, item, counterpart);
     });
@@ -93,8 +78,10 @@ function getExactKey(item: FileItem): string {
 }
 
 function* visitInBatches<Value>(values: Iterable<Value>, visitValue: (value: Value) => void): BatchedWork {
-  for (const batch of splitIntoBatches([...values])) {
-    batch.forEach(visitValue);
-    yield;
+  let visitedCount = 0;
+  for (const value of values) {
+    visitValue(value);
+    visitedCount += 1;
+    if (visitedCount % MAX_BATCH_SIZE === 0) yield;
   }
 }

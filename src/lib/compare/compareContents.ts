@@ -1,9 +1,9 @@
 import type { FileItem } from '@/lib/files/FileItem';
+import { haveEqualBytes } from '@/lib/volumes/haveEqualBytes';
 import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
-import { isItemError } from '@/lib/volumes/walkTree';
+import { isUnreadableItemError } from '@/lib/volumes/walkTree';
 
 import { type BySide, type ComparisonEntry, type Side, SIDES } from './Comparison';
-import { haveEqualBytes } from './haveEqualBytes';
 
 /** An entry for two files of equal size. */
 export type SameSizeEntry = ComparisonEntry & { items: BySide<FileItem> };
@@ -38,7 +38,7 @@ export async function compareContents(
     return isSame ? entry : { ...entry, status: 'different', difference: 'contents' };
   } catch (error) {
     const side = sidesByError.get(error);
-    if (!side || !isItemError(error)) throw error;
+    if (!side || !isUnreadableItemError(error)) throw error;
     return { ...entry, status: 'unreadable', failure: { side, error: error.code } };
   }
 }

@@ -45,7 +45,7 @@ export function walkTree(
 }
 
 /** True for a failure that concerns one file or directory, while the rest of its volume stays usable. */
-export function isItemError(error: unknown): error is VolumeError {
+export function isUnreadableItemError(error: unknown): error is VolumeError {
   const affectsWholeVolume =
     isConnectivityError(error) || hasVolumeErrorCode(error, 'volumeUnavailable', 'grantRevoked');
   return error instanceof VolumeError && !affectsWholeVolume;
@@ -136,6 +136,6 @@ async function* walkPages(
 }
 
 function createUnreadableStep(directoryPath: string, error: unknown): WalkStep {
-  if (!isItemError(error)) throw error;
+  if (!isUnreadableItemError(error)) throw error;
   return { kind: 'unreadable', directoryPath, error };
 }
