@@ -15,6 +15,7 @@ export interface FixtureEntry {
   hardLinkTarget?: string;
   /** Zip only: stored instead of `name`, without the UTF-8 flag. */
   rawName?: Uint8Array;
+  zipOptions?: ZipWriterAddDataOptions;
 }
 
 export type ArchiveFactory = (entries: FixtureEntry[]) => Promise<Uint8Array>;
@@ -29,6 +30,15 @@ export const ARCHIVE_FORMATS: [archiveName: string, createArchive: ArchiveFactor
   ['a.tar', createTar],
   ['a.tar.gz', createTarGz],
   ['a.7z', create7z],
+];
+
+export const FIXTURE_PASSWORD = `pä"ss' -w\\örd 🔑`;
+
+export const ENCRYPTED_FORMATS: [string, ArchiveFactory][] = [
+  ['aes.zip', (entries) => createZip(entries, { password: FIXTURE_PASSWORD })],
+  ['zipcrypto.zip', (entries) => createZip(entries, { password: FIXTURE_PASSWORD, zipCrypto: true })],
+  ['encrypted-data.7z', (entries) => create7z(entries, [`-p${FIXTURE_PASSWORD}`])],
+  ['encrypted-names.7z', (entries) => create7z(entries, [`-p${FIXTURE_PASSWORD}`, '-mhe'])],
 ];
 
 /** Incompressible, and the same on every run. */
@@ -48,8 +58,8 @@ export function corruptByte(archive: Uint8Array, byteOffset: number): Uint8Array
 }
 
 export async function createZip(entries: FixtureEntry[], options: ZipWriterAddDataOptions = {}) {
-  const zipWriter = new ZipWriter(new Uint8ArrayWriter(), { useWebWorkers: false });
-  for (const [index, { name, content, symlinkTarget, rawName }] of entries.entries()) {
+  const zipWriter = new ZipWriter(new Uint8ArrayWriter(), { useWebWorkers: false, ...options });
+  for (const [index, { name, content, symlinkTarget, rawName, zipOptions }] of entries.entries()) {
     const directory = name.endsWith('/');
     const reader = directory ? undefined : new Uint8ArrayReader(toBytes(symlinkTarget ?? content));
     // zip.js refuses duplicate names, so the real name replaces a unique one while it is encoded.
@@ -59,7 +69,7 @@ export async function createZip(entries: FixtureEntry[], options: ZipWriterAddDa
       directory,
       lastModDate: FIXTURE_DATE,
       unixMode: symlinkTarget === undefined ? undefined : SYMLINK_MODE,
-      ...options,
+      ...zipOptions,
     });
   }
   return zipWriter.close();
@@ -68,7 +78,7 @@ export async function createZip(entries: FixtureEntry[], options: ZipWriterAddDa
 export function createTar(entries: FixtureEntry[]) {
   return packTar(
     entries.map((entry) => {
-      const body = toBytes(entry.content);
+      const body = toBytes(entry.name.endsWith('/') ? '' : entry.content);
       const linkname = entry.symlinkTarget ?? entry.hardLinkTarget;
       const type = getTarType(entry);
       return { header: { name: entry.name, size: body.length, type, linkname, mtime: FIXTURE_DATE }, body };

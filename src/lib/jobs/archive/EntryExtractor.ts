@@ -108,7 +108,7 @@ export class EntryExtractor {
       size: entry.size,
       modifiedAt: entry.modifiedAt,
       chunks,
-      progress: this.progress.trackFile(name, entry.size, entry.type === 'file'),
+      progress: this.progress.trackFile(name, entry),
     });
   }
 
@@ -124,8 +124,9 @@ export class EntryExtractor {
     return { entry: { ...entry, size: item.size }, chunks: this.provider.read(item) };
   }
 
-  private reportSkipped({ name }: ArchiveEntry, reason: 'unsafe' | 'link'): void {
-    this.context.progress.addOutcome({ path: name, kind: 'skipped', reason });
+  private reportSkipped(entry: ArchiveEntry, reason: 'unsafe' | 'link'): void {
+    this.progress.skipEntry(entry);
+    this.context.progress.addOutcome({ path: entry.name, kind: 'skipped', reason });
   }
 
   private findCommittedRecord(entryIndex: number): WriteRecord | undefined {

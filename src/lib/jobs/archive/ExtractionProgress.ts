@@ -1,4 +1,4 @@
-import type { ArchiveTotals } from '@/lib/archives/ArchiveEntry';
+import type { ArchiveEntry, ArchiveTotals } from '@/lib/archives/ArchiveEntry';
 
 import type { FileProgress, JobProgress } from '../runtime/JobProgress';
 
@@ -29,17 +29,21 @@ export class ExtractionProgress {
 
   advanceReadOffset(byteOffset: number): void {
     this.readOffset = Math.max(this.readOffset, byteOffset);
+    this.publish();
   }
 
   setDecodedByteCount(byteCount: number): void {
     this.decodedByteCount = byteCount;
-    if (this.hasStarted) this.publish();
+    this.publish();
   }
 
-  /** `isInTotals` is false for the copy that a hard link becomes. */
-  trackFile(name: string, size: number, isInTotals: boolean): FileProgress {
+  skipEntry({ type, size }: ArchiveEntry): void {
+    if (this.totals && type === 'file') this.jobProgress.addTotals(-1, -size);
+  }
+
+  trackFile(name: string, { type, size }: ArchiveEntry): FileProgress {
     if (!this.totals) this.jobProgress.addTotals(1, 0);
-    else if (!isInTotals) this.jobProgress.addTotals(1, size);
+    else if (type === 'hardLink') this.jobProgress.addTotals(1, size);
 
     let countedByteCount = 0;
     const setByteCount = (byteCount: number): void => {
@@ -58,6 +62,7 @@ export class ExtractionProgress {
   }
 
   private publish(): void {
+    if (!this.hasStarted) return;
     const byteCount = this.computeDoneByteCount();
     this.jobProgress.addDone(0, byteCount - this.publishedByteCount);
     this.publishedByteCount = byteCount;
