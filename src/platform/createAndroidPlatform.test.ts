@@ -3,7 +3,12 @@ import '../../test/fakes/native/setUpNativeModules';
 import { DeviceEventEmitter } from 'react-native';
 
 import { createId } from '@/lib/storage/createId';
+import { createByteContent } from '@/lib/volumes/chunks';
+import { MAX_BUFFERED_UPLOAD_BYTE_COUNT } from '@/lib/volumes/webdav/uploadFile';
 
+import { SHARE_LOGIN } from '../../dev/testLogins';
+import { readItemText } from '../../test/contract/contractFixtures';
+import { fakeServer } from '../../test/fakes/native/fakeServer';
 import { createAndroidPlatform } from './createAndroidPlatform';
 
 const platform = createAndroidPlatform();
@@ -48,5 +53,41 @@ describe('subscribeToBackButton', () => {
     DeviceEventEmitter.emit('hardwareBackPress');
 
     expect(earlierHandler).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('createRemoteProvider', () => {
+  const connection = {
+    id: 'nas',
+    kind: 'share',
+    endpoint: 'https://nas.test',
+    container: 'dav',
+    rootPath: '/',
+    username: SHARE_LOGIN.username,
+  };
+  const createShare = () => platform.createRemoteProvider(connection, async () => SHARE_LOGIN.secret);
+  const findPutRequest = () => fakeServer.requests.find((request) => request.method === 'PUT');
+
+  it('downloads through expo/fetch', async () => {
+    fakeServer.respond = async () => ({ status: 200, headers: { 'Content-Length': '5' }, chunks: ['hello'] });
+
+    expect(await readItemText(createShare(), { path: '/a.txt', size: 5 })).toBe('hello');
+  });
+
+  it('uploads only the bytes of a subarray, without cookies or automatic redirects', async () => {
+    const bytes = Uint8Array.from(Buffer.from('say hello!')).subarray(4, 9);
+
+    await createShare().write('/a.txt', createByteContent(bytes));
+
+    expect(findPutRequest()).toMatchObject({ body: 'hello', credentials: 'omit', redirect: 'manual' });
+  });
+
+  it('uploads a large file through the cache and the native task', async () => {
+    const bytes = new Uint8Array(MAX_BUFFERED_UPLOAD_BYTE_COUNT + 1);
+    fakeServer.respond = async () => ({ status: fakeServer.requests.at(-1).method === 'PUT' ? 201 : 404 });
+
+    await createShare().write('/a.bin', createByteContent(bytes));
+
+    expect(findPutRequest().body.length).toBe(bytes.length);
   });
 });

@@ -2,8 +2,9 @@ import '../../test/fakes/native/setUpNativeModules';
 
 import { writeFileTree } from '../../dev/volumes/fileTrees';
 import { expectVolumeError } from '../../test/contract/contractFixtures';
-import { fakeServer, FileSystemUploadTask } from '../../test/fakes/native/expoTransferTasks';
+import { FileSystemUploadTask } from '../../test/fakes/native/expoTransferTasks';
 import { fakeDevice } from '../../test/fakes/native/fakeDevice';
+import { fakeServer } from '../../test/fakes/native/fakeServer';
 import { readTextFile } from '../../test/support/volumes';
 import { httpTransport } from './httpTransport';
 import { CacheProvider } from './volumes/CacheProvider';

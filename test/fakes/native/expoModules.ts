@@ -1,4 +1,5 @@
 import { fakeActivities, startActivityForResult } from './activities';
+import { expoFetchModule } from './expoFetchModule';
 import { parseFileUri } from './expoFileClasses';
 import { expoFileSystemModule } from './expoFileSystemModule';
 import { APPLICATION_ID } from './fakeDevice';
@@ -25,6 +26,8 @@ export function setNetworkState(state: typeof ONLINE_STATE) {
 /** By the name that each package passes to `requireNativeModule`. */
 export const EXPO_MODULES = {
   FileSystem: expoFileSystemModule,
+
+  ExpoFetchModule: expoFetchModule,
 
   ExpoApplication: { applicationId: APPLICATION_ID, nativeApplicationVersion: '1.0.0' },
 

@@ -1,25 +1,7 @@
-/** expo-file-system's native upload and download tasks. They open no socket: `fakeServer.respond` answers. */
+/** expo-file-system's native upload and download tasks. */
 import type { FileSystemFile } from './expoFileClasses';
 import { createNativeError } from './fakeErrors';
-
-interface FakeResponse {
-  status: number;
-  headers?: Record<string, string>;
-  chunks?: string[];
-}
-
-function createInitialState() {
-  return {
-    requests: [] as { method: string; url: string; headers: object; body?: string }[],
-    respond: async (): Promise<FakeResponse> => ({ status: 200 }),
-  };
-}
-
-export const fakeServer = createInitialState();
-
-export function resetFakeServer() {
-  Object.assign(fakeServer, createInitialState());
-}
+import { fakeServer } from './fakeServer';
 
 class TransferTask {
   protected isCancelled = false;
