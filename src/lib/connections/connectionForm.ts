@@ -2,7 +2,12 @@ import { z } from 'zod';
 
 import { connectionSchema } from './Connection';
 import { type AddressViolation, parseAddress, splitTypedPath } from './parseAddress';
-import { type RemoteLocation, resolveBucketLocation, resolveShareLocation } from './resolveLocation';
+import {
+  findBucketInHostname,
+  type RemoteLocation,
+  resolveBucketLocation,
+  resolveShareLocation,
+} from './resolveLocation';
 
 const fieldsSchema = connectionSchema
   .pick({ kind: true, name: true, endpoint: true, container: true, rootPath: true, username: true })
@@ -21,8 +26,6 @@ const ADDRESS_MESSAGES: Record<AddressViolation, string> = {
   hasCredentials: 'Take the sign-in out of the address and enter it below.',
 };
 
-const PARENT_SEGMENT_MESSAGE = 'A path can’t contain “..”.';
-
 /** Wider than AWS's rule for new buckets: older buckets and other providers allow capitals and underscores. */
 const BUCKET_NAME = /^[a-z\d][\w.:-]*$/i;
 /** Printable ASCII without the space and the comma, which delimit it in the Authorization header. */
@@ -38,7 +41,7 @@ export function createConnectionFormSchema({
     const fields = normalizeFields(typedFields);
     const messages = { ...validateLocation(typedFields, fields), ...validateCredentials(fields, isEditing) };
     for (const [fieldName, message] of Object.entries(messages)) {
-      context.addIssue({ code: 'custom', path: [fieldName], message });
+      if (message) context.addIssue({ code: 'custom', path: [fieldName], message });
     }
     return fields;
   });
@@ -70,21 +73,26 @@ function normalizeFields(typedFields: ConnectionFields): ConnectionFields {
 }
 
 function validateLocation(typedFields: ConnectionFields, { container }: RemoteLocation): FieldMessages {
-  const messages: FieldMessages = {};
   const address = parseAddress(typedFields.endpoint);
-  if (typeof address === 'string') messages.endpoint = ADDRESS_MESSAGES[address];
-  if (splitTypedPath(typedFields.rootPath).includes('..')) messages.rootPath = PARENT_SEGMENT_MESSAGE;
-
-  if (splitTypedPath(typedFields.container).includes('..')) {
-    messages.container = PARENT_SEGMENT_MESSAGE;
-  } else if (/https?:\/\//i.test(typedFields.container)) {
-    messages.container = 'Enter only the name here. The address goes in the field above.';
-  } else if (typedFields.kind === 'cloud' && container === '') {
-    messages.container = 'Enter the bucket’s name.';
-  } else if (typedFields.kind === 'cloud' && !messages.endpoint && !BUCKET_NAME.test(container)) {
-    messages.container = 'A bucket’s name has only letters, numbers, dots and hyphens.';
-  }
+  const messages = {
+    container: validatePath(typedFields.container),
+    rootPath: validatePath(typedFields.rootPath),
+  };
+  if (typeof address === 'string') return { ...messages, endpoint: ADDRESS_MESSAGES[address] };
+  if (typedFields.kind === 'cloud') messages.container ??= validateBucket(container, address.hostname);
   return messages;
+}
+
+function validatePath(typedPath: string): string | undefined {
+  if (/https?:\/\//i.test(typedPath)) return 'Enter only the name here. The address has its own field.';
+  return splitTypedPath(typedPath).includes('..') ? 'A path can’t contain “..”.' : undefined;
+}
+
+function validateBucket(bucket: string, hostname: string): string | undefined {
+  if (bucket === '') return 'Enter the bucket’s name.';
+  if (!BUCKET_NAME.test(bucket)) return 'A bucket’s name has only letters, numbers, dots and hyphens.';
+  const addressedBucket = findBucketInHostname(hostname) ?? bucket;
+  return addressedBucket === bucket ? undefined : `The address is for the bucket “${addressedBucket}”.`;
 }
 
 function validateCredentials(

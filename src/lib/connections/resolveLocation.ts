@@ -13,7 +13,8 @@ export interface TypedLocation {
 }
 
 /** Such as `photos.s3.eu-west-1.amazonaws.com` or `photos.nyc3.digitaloceanspaces.com`. */
-const BUCKET_IN_HOSTNAME = /^(.+)\.(?:s3[.-]|[^.]+\.digitaloceanspaces\.com$)/;
+const BUCKET_IN_HOSTNAME =
+  /^(.+)\.(?:s3(?:[.-][\w.-]+)?\.(?:amazonaws|backblazeb2|wasabisys)|[^.]+\.digitaloceanspaces)\.com$/;
 
 export function resolveShareLocation({
   address,
@@ -39,7 +40,7 @@ export function resolveBucketLocation({
   rootSegments,
 }: TypedLocation): RemoteLocation {
   const { origin, hostname, segments } = address;
-  const bucketInHostname = BUCKET_IN_HOSTNAME.exec(hostname)?.[1];
+  const bucketInHostname = findBucketInHostname(hostname);
   const [bucket = bucketInHostname ?? segments[0] ?? '', ...containerPrefix] = containerSegments;
 
   // Segments before the bucket belong to the endpoint, as in `https://host/storage/v1/s3`.
@@ -57,6 +58,11 @@ export function resolveBucketLocation({
     container: bucket,
     rootPath: formatRootPath(joinOverlapping(addressPrefix, containerPrefix), rootSegments),
   };
+}
+
+/** Recognizes the virtual hosts of well-known providers. On other hosts, the bucket has to be typed. */
+export function findBucketInHostname(hostname: string): string | undefined {
+  return BUCKET_IN_HOSTNAME.exec(hostname)?.[1];
 }
 
 function formatRootPath(impliedSegments: string[], rootSegments: string[]): string {

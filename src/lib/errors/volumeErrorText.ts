@@ -54,7 +54,7 @@ export const VOLUME_ERROR_TEXT: Record<VolumeErrorCode, ErrorText> = {
   },
   notWebDav: {
     title: 'This isn’t a WebDAV server',
-    advice: 'Check the address and port, and that WebDAV is turned on.',
+    advice: 'Check the address, port and share, and that WebDAV is turned on.',
   },
   notS3: { title: 'This isn’t an S3 server', advice: 'Check the endpoint and its port.' },
   invalidResponse: {

@@ -50,16 +50,25 @@ export async function createFakeBucket(
 
 /** A `RemoteEnvironment` whose requests go to `fetch` and whose cache is in memory. */
 export function createFakeEnvironment(fetch: (url: string, init: RequestInit) => Promise<Response>) {
+  const { cacheVolume, ...fileAccess } = createMemoryCache();
+  return {
+    transport: createFetchTransport({ fetch, ...fileAccess }),
+    cacheVolume,
+    network: { isOnline: () => true },
+  };
+}
+
+/** A cache volume, and the access to its files by URI that a transport needs. */
+export function createMemoryCache() {
   const cacheVolume = Object.assign(new MemoryProvider('cache'), {
     getLocalUri: (path: string) => `cache:${path}`,
   });
   const getPath = (uri: string) => uri.replace('cache:', '');
-  const transport = createFetchTransport({
-    fetch,
-    readFile: (uri) => readFileBytes(cacheVolume, getPath(uri)),
-    writeFile: (uri, bytes) => writeFileTree(cacheVolume, { [getPath(uri)]: bytes }),
-  });
-  return { transport, cacheVolume, network: { isOnline: () => true } };
+  return {
+    cacheVolume,
+    readFile: (uri: string) => readFileBytes(cacheVolume, getPath(uri)),
+    writeFile: (uri: string, bytes: Uint8Array) => writeFileTree(cacheVolume, { [getPath(uri)]: bytes }),
+  };
 }
 
 async function connectToServer(

@@ -12,19 +12,20 @@ const PROCESS_PREFIX = `${createId()}-`;
 
 /** A file in the app's cache, for the native transfer tasks, which accept only whole files. */
 export class SpoolFile {
-  readonly uri: string;
   private readonly path = joinPath(SPOOL_DIRECTORY_PATH, PROCESS_PREFIX + createId());
 
-  constructor(private readonly cacheVolume: VolumeProvider) {
-    if (!cacheVolume.getLocalUri)
-      throw new TypeError(`cacheVolume=${cacheVolume.volumeId} has no getLocalUri`);
-    this.uri = cacheVolume.getLocalUri(this.path);
-  }
+  constructor(private readonly cacheVolume: VolumeProvider) {}
 
   /** The caller must call `delete` afterwards, also when this rejects. */
   async write(content: FileContent, signal: AbortSignal | undefined): Promise<void> {
     await this.prepareDirectory();
     await this.cacheVolume.write(this.path, content, { signal });
+  }
+
+  getUri(): string {
+    const { cacheVolume } = this;
+    if (!cacheVolume.getLocalUri) throw new TypeError(`volumeId=${cacheVolume.volumeId} has no getLocalUri`);
+    return cacheVolume.getLocalUri(this.path);
   }
 
   async getItem(): Promise<FileItem> {

@@ -100,7 +100,7 @@ async function* readThroughSpoolFile(
   const spoolFile = new SpoolFile(cacheVolume);
   try {
     await spoolFile.write(createByteContent(new Uint8Array()), options.signal);
-    await sendGet({ ...options, headers: UNCOMPRESSED_HEADERS, file: { uri: spoolFile.uri } });
+    await sendGet({ ...options, headers: UNCOMPRESSED_HEADERS, file: { uri: spoolFile.getUri() } });
     const spooledItem = await spoolFile.getItem();
     if (spooledItem.size !== item.size) throw createChangedError(item);
     yield* cacheVolume.read(spooledItem, { ...options, range });

@@ -44,7 +44,7 @@ async function streamFromSpoolFile(
 ): Promise<void> {
   try {
     await spoolFile.write(content, upload.options.signal);
-    await streamFromDisk(upload, spoolFile.uri, (await spoolFile.getItem()).size);
+    await streamFromDisk(upload, spoolFile.getUri(), (await spoolFile.getItem()).size);
   } finally {
     await spoolFile.delete();
   }

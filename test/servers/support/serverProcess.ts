@@ -1,0 +1,126 @@
+import { type ChildProcess, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { chmod, mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { get } from 'node:http';
+import { type AddressInfo, createServer, type Server } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { setTimeout as delay } from 'node:timers/promises';
+
+export const LOOPBACK_HOST = '127.0.0.1';
+
+const START_TIMEOUT_MS = 60_000;
+const POLL_INTERVAL_MS = 50;
+
+interface ServerCommand {
+  program: string;
+  args: string[];
+  env?: Record<string, string>;
+  /** From `createServerDirectory`. Deleted when the server stops. */
+  directory: string;
+  /** Answers with a status below 500 once the server is ready. */
+  readyUrl: string;
+  /** Runs once, after the first start. */
+  setUp?: () => Promise<void>;
+}
+
+/** Debian installs Apache and nginx in /usr/sbin, which is not on an ordinary user's PATH. */
+export function findProgram(name: string) {
+  const directories = [...(process.env.PATH ?? '').split(path.delimiter), '/usr/sbin'];
+  const programPath = directories.map((directory) => path.join(directory, name)).find(existsSync);
+  if (!programPath) throw new Error(`Program not found on PATH: ${name}`);
+  return programPath;
+}
+
+/** Resolves to the port that the system chose. */
+export async function listenOnLoopback(server: Server) {
+  await once(server.listen(0, LOOPBACK_HOST), 'listening');
+  return (server.address() as AddressInfo).port;
+}
+
+/** A `host:port` that nothing listens on. */
+export async function findFreeAddress() {
+  const server = createServer();
+  const port = await listenOnLoopback(server);
+  await once(server.close(), 'close');
+  return `${LOOPBACK_HOST}:${port}`;
+}
+
+/** Its `data` and `state` are writable by anyone, because Apache and nginx drop root's privileges. */
+export async function createServerDirectory(serverName: string) {
+  const directory = await mkdtemp(path.join(tmpdir(), `bifold-${serverName}-`));
+  await chmod(directory, 0o755);
+  for (const name of ['data', 'state']) {
+    await mkdir(path.join(directory, name));
+    await chmod(path.join(directory, name), 0o777);
+  }
+  return directory;
+}
+
+export async function startServerProcess(command: ServerCommand) {
+  let child: ChildProcess | undefined;
+
+  /** The negative pid addresses the process group, which includes the server's workers. */
+  function signalProcessGroup() {
+    if (isRunning(child)) process.kill(-child.pid, 'SIGKILL');
+  }
+
+  async function kill() {
+    signalProcessGroup();
+    if (isRunning(child)) await once(child, 'close');
+  }
+
+  async function restart() {
+    await kill();
+    // The server gets no inherited settings, such as a proxy or the developer's own credentials.
+    const env = { PATH: process.env.PATH, HOME: command.directory, ...command.env };
+    child = spawn(findProgram(command.program), command.args, {
+      cwd: command.directory,
+      env,
+      detached: true,
+    });
+    await waitUntilReady(child, command);
+  }
+
+  async function stop() {
+    await kill();
+    process.off('exit', signalProcessGroup);
+    await rm(command.directory, { recursive: true, force: true });
+  }
+
+  process.on('exit', signalProcessGroup);
+  try {
+    await restart();
+    await command.setUp?.();
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { kill, restart, stop };
+}
+
+function isRunning(child: ChildProcess | undefined) {
+  return child?.exitCode === null && child.signalCode === null;
+}
+
+async function waitUntilReady(child: ChildProcess, { program, readyUrl }: ServerCommand) {
+  let recentOutput = '';
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.on('data', (text) => (recentOutput = (recentOutput + text).slice(-2000)));
+  }
+  const deadline = Date.now() + START_TIMEOUT_MS;
+  while (!(await isAnswering(readyUrl))) {
+    if (!isRunning(child) || Date.now() > deadline)
+      throw new Error(`${program} did not start:\n${recentOutput}`);
+    await delay(POLL_INTERVAL_MS);
+  }
+}
+
+function isAnswering(url: string) {
+  return new Promise<boolean>((resolve) => {
+    get(url, { agent: false }, (response) => resolve(response.resume().statusCode < 500)).on('error', () =>
+      resolve(false),
+    );
+  });
+}
