@@ -7,6 +7,9 @@ const LICENSE_FILE_NAME = /licen[cs]e|copying|notice/i;
 /** The dependencies of these packages are build tools, which the app does not contain. */
 const TOOLCHAIN_PACKAGE_NAME = /^(expo(-.+)?|react-native(-reanimated|-worklets)?)$/;
 
+/** For packages whose manifest only points to a file. */
+const LICENSE_LABELS = { '7z-wasm': '7-Zip, LGPL-2.1 with the unRAR restriction' };
+
 function readManifest(packageDirectory) {
   return JSON.parse(readFileSync(path.join(packageDirectory, 'package.json'), 'utf8'));
 }
@@ -18,14 +21,20 @@ function readLicenseText(packageDirectory) {
     .join('\n\n');
 }
 
+/** Joins the hard-wrapped lines of each paragraph, so that the text reflows on a narrow screen. */
+function unwrapLines(text) {
+  return text.replace(/^[ \t]+|\r/gm, '').replace(/(?<=\S) *\n(?=\S)/g, ' ');
+}
+
 function addLicenses(licenseByName, packageNames, parentDirectory) {
   for (const name of packageNames) {
     if (licenseByName.has(name) || name.startsWith('@types/')) continue;
 
     const nestedDirectory = path.join(parentDirectory, 'node_modules', name);
     const directory = existsSync(nestedDirectory) ? nestedDirectory : path.join('node_modules', name);
-    const { version, license = 'See text', dependencies = {} } = readManifest(directory);
-    licenseByName.set(name, { name, version, license, text: readLicenseText(directory) });
+    const { version, license, dependencies = {} } = readManifest(directory);
+    const text = unwrapLines(readLicenseText(directory)) || `Licensed under ${license}.`;
+    licenseByName.set(name, { name, version, license: LICENSE_LABELS[name] ?? license, text });
     if (!TOOLCHAIN_PACKAGE_NAME.test(name)) addLicenses(licenseByName, Object.keys(dependencies), directory);
   }
 }

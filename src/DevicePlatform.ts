@@ -35,4 +35,6 @@ export interface DevicePlatform {
    * unsubscribes.
    */
   subscribeToBackButton(handler: () => boolean): () => void;
+  /** Calls `listener` each time that the user returns to the app, for as long as the process lives. */
+  subscribeToForeground(listener: () => void): void;
 }

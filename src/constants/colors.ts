@@ -71,3 +71,18 @@ export const ARTWORK_COLORS = {
   directoryGlyph: '#9A5F00',
   foreground: '#FFFFFF',
 };
+
+export const FILE_CATEGORY_COLORS = {
+  image: '#1B8A9C',
+  video: '#7250D6',
+  audio: '#C43C8E',
+  pdf: '#D93F34',
+  document: '#2F6FDE',
+  spreadsheet: '#1E8E52',
+  presentation: '#E06A1B',
+  archive: '#8A6A4D',
+  app: '#3C9A45',
+  code: '#4B5BA8',
+  text: '#6B7380',
+  other: '#94877F',
+};

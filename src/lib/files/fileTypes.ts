@@ -2,6 +2,7 @@ import mime from 'mime';
 
 import { isArchiveName } from '@/lib/archives/archiveNames';
 
+import type { FileItem } from './FileItem';
 import { splitExtension } from './names';
 
 export type FileCategory =
@@ -42,4 +43,9 @@ export function getFileCategory(name: string): FileCategory {
   const match = MIME_TYPE_PATTERNS.find(([, pattern]) => pattern.test(mimeType));
   if (match) return match[0];
   return isArchiveName(name) ? 'archive' : 'other';
+}
+
+/** A file that is named like an archive, or whose name does not tell. The engine detects the real format. */
+export function isPossibleArchive({ isDir, name }: FileItem): boolean {
+  return !isDir && ['archive', 'other'].includes(getFileCategory(name));
 }

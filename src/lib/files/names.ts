@@ -22,6 +22,12 @@ export function getComparisonKey(nameOrPath: string, rules: NameRules): string {
   return rules.isCaseSensitive ? nameOrPath : nameOrPath.normalize('NFC').toLowerCase();
 }
 
+/** Returns a predicate that tells whether one of `items` already has a name. */
+export function createTakenNameCheck(items: { name: string }[], rules: NameRules): (name: string) => boolean {
+  const takenKeys = new Set(items.map(({ name }) => getComparisonKey(name, rules)));
+  return (name) => takenKeys.has(getComparisonKey(name, rules));
+}
+
 export function isHiddenName(name: string): boolean {
   return name.startsWith('.');
 }

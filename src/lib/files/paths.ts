@@ -29,3 +29,8 @@ export function isSameOrDescendantPath(path: string, ancestorPath: string): bool
 export function getRelativePath(ancestorPath: string, path: string): string {
   return path.slice(ancestorPath === ROOT_PATH ? 1 : ancestorPath.length + 1);
 }
+
+/** The root, each further ancestor of `path`, and `path` itself. */
+export function listPathsFromRoot(path: string): string[] {
+  return path === ROOT_PATH ? [ROOT_PATH] : [...listPathsFromRoot(getParentPath(path)), path];
+}

@@ -1,4 +1,4 @@
-import type { FileItem } from './FileItem';
+import type { FileItem, ItemReference } from './FileItem';
 import { isHiddenName } from './names';
 
 export const TRASH_DIRECTORY_PATH = '/.trash';
@@ -7,8 +7,8 @@ export const TRASH_DIRECTORY_PATH = '/.trash';
 export const TEMPORARY_NAME_SUFFIX = '.bifold-tmp';
 
 /** The trash and the temporary files of running jobs. Panes, search and compare never show them. */
-export function isAppInternalItem(item: FileItem): boolean {
-  return item.path === TRASH_DIRECTORY_PATH || item.name.endsWith(TEMPORARY_NAME_SUFFIX);
+export function isAppInternalItem({ path }: ItemReference): boolean {
+  return path === TRASH_DIRECTORY_PATH || path.endsWith(TEMPORARY_NAME_SUFFIX);
 }
 
 export function isItemVisible(item: FileItem, showHidden: boolean): boolean {

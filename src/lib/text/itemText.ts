@@ -1,9 +1,10 @@
 import type { FileItem } from '@/lib/files/FileItem';
 import { type FileCategory, getFileCategory } from '@/lib/files/fileTypes';
 import { type NameRules, type NameViolation, splitExtension } from '@/lib/files/names';
+import { sumSizes } from '@/lib/files/sumSizes';
 
 import { formatShortDate } from './dates';
-import { formatByteSize, formatCount, formatInteger, joinDetails } from './quantities';
+import { formatByteSize, formatCount, formatInteger } from './quantities';
 
 export const VERSION_TAG_LABELS = { latest: 'Latest', older: 'Older version' };
 
@@ -22,12 +23,18 @@ const CATEGORY_NOUNS: Record<FileCategory, string> = {
   other: 'file',
 };
 
-/** `4.2 MB · Today, 9:12`. A directory has only a date. */
-export function describeSizeAndDate(item: FileItem): string {
-  return joinDetails(
-    !item.isDir && formatByteSize(item.size),
-    item.modifiedAt !== null && formatShortDate(item.modifiedAt),
-  );
+/** Null for a directory, whose size a listing does not give. */
+export function formatItemSize(item: FileItem): string | null {
+  return item.isDir ? null : formatByteSize(item.size);
+}
+
+/** Null when a directory is among the items. */
+export function formatTotalSize(items: FileItem[]): string | null {
+  return items.some((item) => item.isDir) ? null : formatByteSize(sumSizes(items));
+}
+
+export function formatItemDate(item: FileItem): string | null {
+  return item.modifiedAt === null ? null : formatShortDate(item.modifiedAt);
 }
 
 export function describeItemType(item: FileItem): string {
@@ -53,7 +60,7 @@ export function describeNameViolation(violation: NameViolation, rules: NameRules
     case 'empty':
       return 'Enter a name';
     case 'reserved':
-      return 'A name can’t be only dots';
+      return 'This name is reserved';
     case 'illegalCharacter':
       return `A name can’t contain ${rules.hasFatRestrictions ? '\\ / : * ? " < > |' : '/'}`;
     case 'illegalEnding':

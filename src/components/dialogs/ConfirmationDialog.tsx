@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { AppDialog } from '@/components/ui/AppDialog';
+import { AppText } from '@/components/ui/AppText';
+import { PillButton } from '@/components/ui/PillButton';
+import { useServices } from '@/hooks/useServices';
+import type { OverlayProps } from '@/stores/overlayStore';
+
+/** Asks before something that cannot be undone. */
+export function ConfirmationDialog({
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+}: OverlayProps['confirmation']): ReactElement {
+  const { overlays } = useServices();
+
+  function handleConfirm(): void {
+    overlays.closeOverlay();
+    onConfirm();
+  }
+
+  return (
+    <AppDialog
+      title={title}
+      buttons={<PillButton variant="destructive" label={confirmLabel} onPress={handleConfirm} />}
+    >
+      <AppText variant="body">{message}</AppText>
+    </AppDialog>
+  );
+}

@@ -1,0 +1,60 @@
+import { playHapticTick } from '@/components/ui/playHapticTick';
+import { pickLocation } from '@/lib/files/locations';
+import type { AppServices } from '@/stores/AppServices';
+import { addToSelection, getPaneSelection } from '@/stores/commands/selectionCommands';
+import { requestTransfer } from '@/stores/commands/transferCommands';
+import type { Point } from '@/stores/dragStore';
+import type { PaneId } from '@/stores/PaneState';
+
+import { findItemAt, type ListRefs } from './listGeometry';
+
+/** A long press that moves less than this many dp only selects. */
+const DRAG_START_DISTANCE = 16;
+
+interface DragHandlers {
+  handleHold(point: Point): void;
+  handleMove(point: Point): void;
+  handleRelease(isCanceled: boolean): void;
+}
+
+/** The steps of one list's long press, drag and drop, on the JavaScript thread. */
+export function createDragHandlers(services: AppServices, paneId: PaneId, listRefs: ListRefs): DragHandlers {
+  const { drag, panes } = services;
+  let holdPoint: Point | null = null;
+  let isDragging = false;
+
+  function startDrag(): void {
+    const selection = getPaneSelection(services, paneId);
+    if (!selection) return;
+    isDragging = true;
+    drag.startDrag(selection, { paneId, ...pickLocation(panes.getPane(paneId)) });
+  }
+
+  return {
+    handleHold(point) {
+      const item = findItemAt(listRefs, point);
+      holdPoint = item && point;
+      if (item && addToSelection(services, paneId, item)) playHapticTick();
+    },
+    handleMove(point) {
+      if (!holdPoint) return;
+      const distance = Math.hypot(point.x - holdPoint.x, point.y - holdPoint.y);
+      if (!isDragging && distance >= DRAG_START_DISTANCE) startDrag();
+      if (isDragging) drag.movePointer(point);
+    },
+    handleRelease(isCanceled) {
+      holdPoint = null;
+      if (!isDragging) return;
+      isDragging = false;
+
+      const { selection, target } = drag.endDrag();
+      if (isCanceled || !selection || !target) return;
+      requestTransfer(services, {
+        selection,
+        destination: pickLocation(target),
+        operations: ['move', 'copy'],
+        onStarted: panes.clearActiveSelection,
+      });
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { IconAction } from '@/components/ui/IconAction';
+import { useActivePaneId, useSelectedItems } from '@/hooks/usePane';
+
+import { barStyles } from './barStyles';
+import { BarTitle } from './BarTitle';
+import { OverflowMenu } from './OverflowMenu';
+import { usePaneActions } from './usePaneActions';
+import { useSelectionMenuActions } from './useSelectionMenuActions';
+
+export function StackedTopBar(): ReactElement {
+  const isSelecting = useSelectedItems(useActivePaneId()).length > 0;
+  const paneActions = usePaneActions();
+  const { selectAllAction, detailsAction } = useSelectionMenuActions();
+  const barActions = isSelecting ? [selectAllAction, detailsAction] : paneActions;
+
+  return (
+    <View role="toolbar" style={barStyles.bar}>
+      <BarTitle />
+      {barActions.map((action) => (
+        <IconAction key={action.label} {...action} />
+      ))}
+      <OverflowMenu displacedActions={isSelecting ? paneActions : []} />
+    </View>
+  );
+}

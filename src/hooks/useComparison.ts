@@ -1,0 +1,56 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+
+import { type Comparison, type ComparisonBasis, mapSides } from '@/lib/compare/Comparison';
+import { runComparison } from '@/lib/compare/runComparison';
+import { subscribeToEndedJobs } from '@/lib/jobs/jobStates';
+
+import { useServices } from './useServices';
+
+interface ComparisonControl {
+  comparison: Comparison | null;
+  startComparison(): void;
+  stopComparison(): void;
+}
+
+/** Compares the two panes on mount, when `basis` changes, and after each job. */
+export function useComparison(basis: ComparisonBasis): ComparisonControl {
+  const { jobQueue, messages, panes, settings, volumes } = useServices();
+  const [comparison, setComparison] = useState<Comparison | null>(null);
+  const controllerRef = useRef<AbortController>(null);
+
+  const stopComparison = useCallback(() => controllerRef.current?.abort(), []);
+
+  const startComparison = useCallback(() => {
+    stopComparison();
+    const controller = new AbortController();
+    controllerRef.current = controller;
+
+    async function comparePanes(): Promise<void> {
+      const roots = mapSides((paneId) => {
+        const { volumeId, path } = panes.getPane(paneId);
+        return { provider: volumes.getProvider(volumeId), path };
+      });
+      await runComparison(
+        { roots, basis, showHidden: settings.getState().showHidden },
+        {
+          signal: controller.signal,
+          onSnapshot(snapshot) {
+            if (controllerRef.current === controller) setComparison(snapshot);
+          },
+        },
+      );
+    }
+    comparePanes().catch(messages.showError);
+  }, [basis, messages, panes, settings, stopComparison, volumes]);
+
+  useEffect(() => {
+    startComparison();
+    const unsubscribe = subscribeToEndedJobs(jobQueue, startComparison);
+    return () => {
+      unsubscribe();
+      stopComparison();
+    };
+  }, [jobQueue, startComparison, stopComparison]);
+
+  return { comparison, startComparison, stopComparison };
+}

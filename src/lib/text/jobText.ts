@@ -1,0 +1,144 @@
+import { describeErrorCode } from '@/lib/errors/describeError';
+import type { DirectoryLocation } from '@/lib/files/FileItem';
+import { getParentLocation } from '@/lib/files/locations';
+import { getBaseName } from '@/lib/files/paths';
+import type { JobRequest } from '@/lib/jobs/JobRequest';
+import { isJobActive } from '@/lib/jobs/jobStates';
+import type { PauseReason, TransferJob } from '@/lib/jobs/TransferJob';
+
+import { describeItems } from './itemText';
+import { formatLocationName, formatLocationPath, type VolumeLabelResolver } from './locationText';
+import { summarizeOutcomes } from './outcomeText';
+import {
+  formatByteProgress,
+  formatByteSize,
+  formatCount,
+  formatDuration,
+  formatInteger,
+  joinDetails,
+} from './quantities';
+
+const VERBS: Record<JobRequest['op'], { infinitive: string; progressive: string; past: string }> = {
+  copy: { infinitive: 'Copy', progressive: 'Copying', past: 'Copied' },
+  move: { infinitive: 'Move', progressive: 'Moving', past: 'Moved' },
+  delete: { infinitive: 'Delete', progressive: 'Deleting', past: 'Deleted' },
+  restore: { infinitive: 'Restore', progressive: 'Restoring', past: 'Restored' },
+  rename: { infinitive: 'Rename', progressive: 'Renaming', past: 'Renamed' },
+  zip: { infinitive: 'Create', progressive: 'Creating', past: 'Created' },
+  extract: { infinitive: 'Extract', progressive: 'Extracting', past: 'Extracted' },
+};
+
+const PAUSE_TEXT: Record<PauseReason, string> = {
+  user: 'Paused',
+  offline: 'Paused · waiting for the network',
+  unreachable: 'Paused · waiting for the server',
+  interrupted: 'Paused · Bifold was closed',
+};
+
+export function getJobDestination(job: TransferJob): DirectoryLocation {
+  return { volumeId: job.destVolumeId, path: job.destPath };
+}
+
+/** From 0 to 1, or null while the totals are unknown. */
+export function getJobProgress(job: TransferJob): number | null {
+  if (job.isScanning) return null;
+  if (job.bytesTotal > 0) return job.bytesDone / job.bytesTotal;
+  return job.filesTotal > 0 ? job.filesDone / job.filesTotal : null;
+}
+
+/** `Copying 48 items`, `Couldn’t extract scans.7z`. */
+export function describeJobTitle(job: TransferJob): string {
+  const { infinitive, progressive, past } = VERBS[job.op];
+  const subject = job.request.op === 'zip' ? job.request.archiveName : describeItems(job.sources);
+  switch (job.state) {
+    case 'done':
+      return wereAllSourcesSkipped(job) ? `Nothing to ${infinitive.toLowerCase()}` : `${past} ${subject}`;
+    case 'failed':
+      return `Couldn’t ${infinitive.toLowerCase()} ${describeFailedItems(job) ?? subject}`;
+    case 'cancelled':
+      return `Stopped ${progressive.toLowerCase()} ${subject}`;
+    case 'undone':
+      return `${infinitive} undone`;
+    default:
+      return `${progressive} ${subject}`;
+  }
+}
+
+/** The title, followed by the destination's name for a copy or a move. */
+export function describeJobHeadline(job: TransferJob, getVolumeLabel: VolumeLabelResolver): string {
+  const title = describeJobTitle(job);
+  const hasDestination = (job.op === 'copy' || job.op === 'move') && job.state !== 'undone';
+  return hasDestination ? `${title} to ${formatLocationName(getJobDestination(job), getVolumeLabel)}` : title;
+}
+
+/** `Camera → Home NAS › Photos`, or the one directory of a job that has no separate destination. */
+export function describeJobRoute(job: TransferJob, getVolumeLabel: VolumeLabelResolver): string {
+  const destinationText = formatLocationPath(getJobDestination(job), getVolumeLabel);
+  const [firstSource] = job.sources;
+  if (!firstSource || !('destination' in job.request)) return destinationText;
+  return `${formatLocationName(getParentLocation(firstSource), getVolumeLabel)} → ${destinationText}`;
+}
+
+/** Why an unfinished job is not transferring now, or null when it is. */
+export function describeJobWait(job: TransferJob): string | null {
+  if (job.state === 'paused') return PAUSE_TEXT[job.pauseReason ?? 'user'];
+  if (job.state === 'queued') return 'Waiting to start';
+  return job.isScanning ? 'Getting ready…' : null;
+}
+
+/** `1.3 of 2.1 GB`, or `3 of 48` for a job that moves no bytes. Null while the totals are unknown. */
+export function describeJobAmount(job: TransferJob): string | null {
+  if (getJobProgress(job) === null) return null;
+  if (job.bytesTotal > 0) return formatByteProgress(job.bytesDone, job.bytesTotal);
+  return `${formatInteger(job.filesDone)} of ${formatInteger(job.filesTotal)}`;
+}
+
+/** `38 MB/s · 21 s left`. */
+export function describeJobSpeed({
+  state,
+  bytesPerSecond,
+  bytesDone,
+  bytesTotal,
+}: TransferJob): string | null {
+  if (state !== 'running' || !bytesPerSecond) return null;
+  const remainingSecondCount = (bytesTotal - bytesDone) / bytesPerSecond;
+  return joinDetails(`${formatByteSize(bytesPerSecond)}/s`, `${formatDuration(remainingSecondCount)} left`);
+}
+
+/** The line below a job's title: its progress while it is active, and its result afterwards. */
+export function describeJobStatus(job: TransferJob): string {
+  if (job.isUndoing) return 'Undoing…';
+  if (!isJobActive(job)) return describeJobResult(job);
+  return describeJobWait(job) ?? joinDetails(describeJobAmount(job), describeJobSpeed(job));
+}
+
+/** `14 files · 1 skipped as unsafe`, or the cause of a failure. */
+function describeJobResult(job: TransferJob): string {
+  if (job.state === 'failed') return describeErrorCode(job.error ?? 'unknown').title;
+
+  const outcomeSummary = summarizeOutcomes(job);
+  if (job.state === 'undone') return joinDetails(describeItems(job.sources), outcomeSummary);
+  if (job.state === 'cancelled') return joinDetails('Cancelled', describeJobAmount(job));
+  if (job.request.op === 'delete') return job.request.isPermanent ? 'Deleted forever' : 'Moved to the trash';
+
+  const fileCountText = formatCount(job.filesDone, job.bytesDone > 0 ? 'file' : 'item');
+  return joinDetails(fileCountText, outcomeSummary || (job.bytesDone > 0 && formatByteSize(job.bytesDone)));
+}
+
+export function getUndoLabel(job: TransferJob): string {
+  return job.op === 'copy' && job.conflictPolicy === 'overwrite'
+    ? 'Undo (won’t restore replaced files)'
+    : 'Undo';
+}
+
+function wereAllSourcesSkipped({ sources, outcomes }: TransferJob): boolean {
+  const skippedPaths = new Set(outcomes.filter(({ kind }) => kind === 'skipped').map(({ path }) => path));
+  return sources.every(({ path }) => skippedPaths.has(path));
+}
+
+/** Null when the job failed as a whole. */
+function describeFailedItems({ op, outcomes }: TransferJob): string | null {
+  const failedOutcomes = outcomes.filter(({ kind }) => kind === 'failed');
+  if (op === 'zip' || failedOutcomes.length === 0) return null;
+  return describeItems(failedOutcomes.map(({ path }) => ({ name: getBaseName(path) })));
+}

@@ -1,0 +1,26 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { PaneId } from '@/stores/PaneState';
+
+export type RootRoutes = {
+  Welcome: undefined;
+  Tabs: undefined;
+  Search: { paneId: PaneId };
+  Trash: { volumeId: string };
+  /** Without `connectionId`, adds a connection and opens it in the pane. */
+  Connection: { paneId: PaneId; connectionId?: string };
+  SdGrant: { paneId: PaneId; volumeId: string };
+  Compare: undefined;
+  Licenses: undefined;
+};
+
+export type ScreenProps<RouteName extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, RouteName>;
+
+declare global {
+  namespace ReactNavigation {
+    /** Types `useNavigation` in every component. */
+    interface RootParamList extends RootRoutes {
+      Tabs: undefined;
+    }
+  }
+}

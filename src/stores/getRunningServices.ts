@@ -1,0 +1,50 @@
+import { AccessibilityInfo } from 'react-native';
+
+import type { DevicePlatform } from '@/DevicePlatform';
+import { subscribeToEndedJobs } from '@/lib/jobs/jobStates';
+import type { TransferJob } from '@/lib/jobs/TransferJob';
+import { describeJobHeadline, describeJobStatus } from '@/lib/text/jobText';
+
+import { type AppServices, loadAppServices } from './AppServices';
+import { retryJob } from './commands/jobCommands';
+import { refreshVolumesAndPanes } from './commands/refreshPanes';
+import { closeUnusedArchives } from './reactions/closeUnusedArchives';
+import { keepPanesLoaded } from './reactions/keepPanesLoaded';
+import { synchronizeBackgroundService } from './reactions/synchronizeBackgroundService';
+
+const servicesByPlatform = new WeakMap<DevicePlatform, Promise<AppServices>>();
+
+/**
+ * Starts the services once per process. Android can destroy and recreate the activity, and with it the React
+ * tree, while a job runs on. A second job queue would take that job's journal for an interrupted one.
+ */
+export function getRunningServices(platform: DevicePlatform): Promise<AppServices> {
+  const services = servicesByPlatform.get(platform) ?? startServices(platform);
+  servicesByPlatform.set(platform, services);
+  services.catch(() => servicesByPlatform.delete(platform));
+  return services;
+}
+
+async function startServices(platform: DevicePlatform): Promise<AppServices> {
+  const services = await loadAppServices(platform);
+  closeUnusedArchives(services);
+  keepPanesLoaded(services);
+  synchronizeBackgroundService(services);
+  subscribeToEndedJobs(services.jobQueue, (job) => reportEndedJob(services, job));
+  platform.subscribeToForeground(() => refreshVolumesAndPanes(services));
+  recoverJobsAndPurgeTrash(services).catch(services.messages.showError);
+  return services;
+}
+
+async function recoverJobsAndPurgeTrash({ jobQueue, settings, trash }: AppServices): Promise<void> {
+  await trash.load();
+  await jobQueue.recoverInterruptedJobs();
+  await trash.purgeExpired(settings.getState().trashRetentionDays);
+}
+
+function reportEndedJob(services: AppServices, job: TransferJob): void {
+  AccessibilityInfo.announceForAccessibility(
+    `${describeJobHeadline(job, services.volumes.getLabel)}. ${describeJobStatus(job)}`,
+  );
+  if (job.error === 'passwordRequired' && !services.overlays.getState().isOpen) retryJob(services, job);
+}

@@ -1,0 +1,32 @@
+import { type DirectoryLocation, isSameLocation } from '@/lib/files/FileItem';
+import { getVolumeIds } from '@/lib/jobs/describeRequest';
+import { subscribeToEndedJobs } from '@/lib/jobs/jobStates';
+
+import type { AppServices } from '../AppServices';
+import { refreshPanes, refreshRemotePanes } from '../commands/refreshPanes';
+
+/** Loads each pane's listing now, and again whenever it can have changed. */
+export function keepPanesLoaded(services: AppServices): void {
+  const { jobQueue, listings, panes, platform, volumes } = services;
+  refreshPanes(services);
+
+  panes.subscribe((state, previousState) => {
+    const locations = Object.values(state.panes);
+    const previousLocations = Object.values(previousState.panes);
+    const isNewLocation = (location: DirectoryLocation) =>
+      !previousLocations.some((previousLocation) => isSameLocation(previousLocation, location));
+    if (!locations.some(isNewLocation)) return;
+    listings.retainListings(locations);
+    refreshPanes(services, isNewLocation);
+  });
+  volumes.subscribe((state, previousState) => {
+    refreshPanes(
+      services,
+      ({ volumeId }) => state.volumeById[volumeId] !== previousState.volumeById[volumeId],
+    );
+  });
+  platform.network.subscribe(() => refreshRemotePanes(services));
+  subscribeToEndedJobs(jobQueue, (job) => {
+    refreshPanes(services, ({ volumeId }) => getVolumeIds(job.request).includes(volumeId));
+  });
+}
