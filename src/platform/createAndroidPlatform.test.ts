@@ -8,10 +8,24 @@ import { MAX_BUFFERED_UPLOAD_BYTE_COUNT } from '@/lib/volumes/webdav/uploadFile'
 
 import { SHARE_LOGIN } from '../../dev/testLogins';
 import { readItemText } from '../../test/contract/contractFixtures';
+import { setAppState } from '../../test/fakes/native/activities';
 import { fakeServer } from '../../test/fakes/native/fakeServer';
 import { createAndroidPlatform } from './createAndroidPlatform';
 
+const ROOT_LISTING_XML = `<multistatus xmlns="DAV:"><response><href>/dav/</href><propstat>
+  <prop><resourcetype><collection/></resourcetype></prop><status>HTTP/1.1 200 OK</status>
+</propstat></response></multistatus>`;
+
 const platform = createAndroidPlatform();
+
+it('calls a foreground listener once for each return to the app', () => {
+  const listener = jest.fn();
+  platform.subscribeToForeground(listener);
+
+  for (const state of ['background', 'active', 'background', 'active']) setAppState(state);
+
+  expect(listener).toHaveBeenCalledTimes(2);
+});
 
 describe('secretStore', () => {
   const secretKey = createId();
@@ -84,7 +98,8 @@ describe('createRemoteProvider', () => {
 
   it('uploads a large file through the cache and the native task', async () => {
     const bytes = new Uint8Array(MAX_BUFFERED_UPLOAD_BYTE_COUNT + 1);
-    fakeServer.respond = async () => ({ status: fakeServer.requests.at(-1).method === 'PUT' ? 201 : 404 });
+    const replies = [{ status: 207, chunks: [ROOT_LISTING_XML] }, { status: 201 }];
+    fakeServer.respond = async () => replies.shift();
 
     await createShare().write('/a.bin', createByteContent(bytes));
 

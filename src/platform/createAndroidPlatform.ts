@@ -6,6 +6,7 @@ import { BackHandler } from 'react-native';
 import type { DevicePlatform } from '@/DevicePlatform';
 import { createRemoteProvider } from '@/lib/connections/createRemoteProvider';
 
+import { subscribeToAppState } from './appState';
 import { createWebViewEngine } from './archiveEngine/createWebViewEngine';
 import { createBackgroundService } from './createBackgroundService';
 import { createExternalApps } from './createExternalApps';
@@ -33,6 +34,7 @@ export function createAndroidPlatform(): DevicePlatform {
     externalApps: createExternalApps(),
     backgroundService: createBackgroundService(),
     ...createWebViewEngine(),
+    subscribeToForeground: (listener) => subscribeToAppState('active', listener),
     subscribeToBackButton(handler) {
       const subscription = BackHandler.addEventListener('hardwareBackPress', handler);
       return () => subscription.remove();

@@ -8,7 +8,7 @@ import {
 } from '../../test/fakes/native/backgroundActionsModule';
 import { fakeDevice } from '../../test/fakes/native/fakeDevice';
 import { fakePermissions } from '../../test/fakes/native/permissionsModule';
-import { createBackgroundService } from './createBackgroundService';
+import { createBackgroundService, START_DELAY_MS } from './createBackgroundService';
 
 const NOTIFICATION = { title: 'Copying 3 items', description: 'a.jpg', progress: 0.25 };
 
@@ -17,7 +17,7 @@ const advanceSeconds = (secondCount: number) => jest.advanceTimersByTimeAsync(se
 async function startService(notification = NOTIFICATION) {
   const service = createBackgroundService();
   service.showProgress(notification);
-  await jest.advanceTimersByTimeAsync(SERVICE_START_DELAY_MS);
+  await jest.advanceTimersByTimeAsync(START_DELAY_MS + SERVICE_START_DELAY_MS);
   return service;
 }
 
@@ -46,14 +46,34 @@ describe('lifecycle', () => {
     expect(fakeService.state).toBe('stopped');
   });
 
-  it('waits for startForeground when a job ends at once', async () => {
+  it('does not start for a job that ends at once', async () => {
     const service = createBackgroundService();
 
     service.showProgress(NOTIFICATION);
     service.stop();
     await advanceSeconds(1);
 
-    expect(fakeService.state).toBe('stopped');
+    expect(fakeService.startOptions).toEqual([]);
+  });
+
+  it('starts without a timer when the user leaves right after starting a job', async () => {
+    createBackgroundService().showProgress(NOTIFICATION);
+
+    setAppState('background');
+    await advanceSeconds(0);
+
+    expect(fakeService.state).toBe('starting');
+  });
+
+  it('waits for startForeground when the job ends while the service starts', async () => {
+    const service = createBackgroundService();
+    service.showProgress(NOTIFICATION);
+    await jest.advanceTimersByTimeAsync(START_DELAY_MS);
+
+    service.stop();
+    await advanceSeconds(1);
+
+    expect(fakeService).toMatchObject({ state: 'stopped', startOptions: [expect.anything()] });
   });
 
   it.each([0, 1, 1.1, 5])(
@@ -72,6 +92,7 @@ describe('lifecycle', () => {
 
   it('starts on return to the app after a start was refused in the background', async () => {
     setAppState('background');
+    await advanceSeconds(10);
     await startService();
 
     setAppState('active');

@@ -2,11 +2,15 @@ import { AppState, PermissionsAndroid } from 'react-native';
 import BackgroundActions from 'react-native-background-actions';
 
 import { delay } from '@/lib/async/delay';
+import { waitAtMost } from '@/lib/async/waitAtMost';
 import type { BackgroundService, ProgressNotification } from '@/lib/device/BackgroundService';
 
+import { waitForAppState } from './appState';
 import { isAtLeastAndroid } from './isAtLeastAndroid';
 import { runForegroundService } from './runForegroundService';
 
+/** A job that ends sooner, such as a rename, starts no service and so flashes no notification. */
+export const START_DELAY_MS = 500;
 /** Android drops the updates of a notification that changes several times a second. */
 const UPDATE_INTERVAL_MS = 1000;
 /** A service that starts while the previous one shuts down can receive that one's stop. */
@@ -25,10 +29,12 @@ export function createBackgroundService(): BackgroundService {
 
   async function superviseService(): Promise<void> {
     isSupervising = true;
+    // Timers stop when the user leaves, so that ends the delay. Android still allows a start at that moment.
+    if (AppState.currentState === 'active') await waitAtMost(waitForAppState('background'), START_DELAY_MS);
     while (requestedNotification) {
       const outcome = await runForegroundService(postUpdatesUntilStopped);
       // Android 12 and later refuse a start while the app is in the background.
-      await (outcome === 'refused' ? waitForNextForeground() : delay(RESTART_DELAY_MS));
+      await (outcome === 'refused' ? waitForAppState('active') : delay(RESTART_DELAY_MS));
     }
     isSupervising = false;
   }
@@ -80,14 +86,4 @@ function postNotification({ title, description, progress }: ProgressNotification
 
 function logFailure(error: unknown): void {
   console.warn('The progress notification failed; the service continues without it.', error);
-}
-
-function waitForNextForeground(): Promise<void> {
-  return new Promise((resolve) => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') return;
-      subscription.remove();
-      resolve();
-    });
-  });
 }

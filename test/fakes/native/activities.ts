@@ -23,6 +23,7 @@ export const fakeAppState = {
 function createInitialState() {
   return {
     startedIntents: [] as Intent[],
+    appStateChangedAt: 0,
     /** The actions and MIME types that no installed app handles. */
     unhandledValues: new Set<string>(),
     /** Each native module holds one promise until its activity returns. */
@@ -40,6 +41,7 @@ export function resetFakeActivities() {
 
 export function setAppState(state: 'active' | 'background') {
   fakeAppState.currentState = state;
+  fakeActivities.appStateChangedAt = Date.now();
   appStateEvents.emit('change', state);
 }
 

@@ -1,10 +1,12 @@
 import { AppRegistry } from 'react-native';
 
-import { fakeAppState } from './activities';
+import { fakeActivities, fakeAppState } from './activities';
 import { fakeDevice } from './fakeDevice';
 
 /** The time between `startForegroundService` and the service's `startForeground`. */
 export const SERVICE_START_DELAY_MS = 20;
+/** For how long an app that has left the screen may still start a foreground service. */
+const BACKGROUND_GRACE_PERIOD_MS = 5000;
 
 function createInitialState() {
   return {
@@ -28,7 +30,8 @@ export const backgroundActionsModule = {
   removeListeners() {},
 
   async start(options) {
-    if (fakeDevice.apiLevel >= 31 && fakeAppState.currentState !== 'active') {
+    const isPastGracePeriod = Date.now() - fakeActivities.appStateChangedAt > BACKGROUND_GRACE_PERIOD_MS;
+    if (fakeDevice.apiLevel >= 31 && fakeAppState.currentState !== 'active' && isPastGracePeriod) {
       throw new Error('startForegroundService() not allowed due to mAllowStartForeground false');
     }
     fakeService.state = 'starting';
