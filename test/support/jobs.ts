@@ -9,10 +9,23 @@ import { VolumeError } from '@/lib/volumes/VolumeError';
 import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
 
 import { getItem } from '../../dev/volumes/fileTrees';
-import { interceptCalls } from './interceptCalls';
+import { STREAM_METHODS } from './interceptCalls';
 
 /** What a call returns once the app's process has ended. */
 export const waitForever = () => new Promise<never>(() => {});
+
+function blockAfterDeath(target, appProcess: { isAlive: boolean }) {
+  const blockedStream = { [Symbol.asyncIterator]: () => ({ next: waitForever }) };
+  return new Proxy(target, {
+    get(_, method: string) {
+      if (typeof target[method] !== 'function') return target[method];
+      return (...args) => {
+        if (appProcess.isAlive) return target[method](...args);
+        return STREAM_METHODS.includes(method) ? blockedStream : waitForever();
+      };
+    },
+  });
+}
 
 /** The job queue and the trash of one device, over in-memory stores that survive `restart`. */
 export class JobHarness {
@@ -33,7 +46,7 @@ export class JobHarness {
     removeItem: async (key) => void this.storedValues.delete(key),
     getAllKeys: async () => [...this.storedValues.keys()],
   };
-  private isOnline = true;
+  isOnline = true;
   private appProcess: { isAlive: boolean; networkChanges: ChangeEmitter };
 
   /** `volumes` is read on each use, so a test can add or remove one. */
@@ -42,6 +55,10 @@ export class JobHarness {
     private readonly archives,
   ) {
     this.startProcess();
+  }
+
+  get isProcessAlive() {
+    return this.appProcess.isAlive;
   }
 
   runJob(request: JobRequest, secrets?: JobSecrets) {
@@ -84,8 +101,7 @@ export class JobHarness {
 
   private startProcess() {
     const appProcess = { isAlive: true, networkChanges: new ChangeEmitter() };
-    const guard = (target) =>
-      interceptCalls(target, (call) => (appProcess.isAlive ? call.proceed() : waitForever()));
+    const guard = (target) => blockAfterDeath(target, appProcess);
     const getProvider = (volumeId: string) => {
       const volume = this.volumes.find((candidate) => candidate.volumeId === volumeId);
       if (!volume) throw new VolumeError('volumeUnavailable', `No volume with volumeId=${volumeId}`);
@@ -146,4 +162,15 @@ export async function runCopyJob(options: TransferOptions) {
 
 export function runMoveJob(options: TransferOptions) {
   return runCopyJob({ ...options, op: 'move' });
+}
+
+export async function runDeleteJob(
+  volume: VolumeProvider,
+  paths: string[],
+  { isPermanent = false, harness = createJobHarness([volume]) } = {},
+) {
+  return {
+    harness,
+    job: await harness.runJob({ op: 'delete', sources: await getItems(volume, paths), isPermanent }),
+  };
 }

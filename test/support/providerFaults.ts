@@ -2,7 +2,7 @@ import { collectBytes, createByteContent } from '@/lib/volumes/chunks';
 import { VolumeError, type VolumeErrorCode } from '@/lib/volumes/VolumeError';
 import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
 
-import { interceptCall, interceptCalls, type ProviderCall } from './interceptCalls';
+import { interceptCall, interceptCalls, type Interceptor, type ProviderCall } from './interceptCalls';
 
 export function createInjectedError(code: VolumeErrorCode) {
   return new VolumeError(code, `Injected fault code=${code}`);
@@ -56,4 +56,16 @@ export function recordCalls(provider: VolumeProvider) {
     return call.proceed();
   });
   return { volume, getCalls: (method: string) => calls.filter((call) => call.method === method) };
+}
+
+/** Lists as nginx does. */
+export function omitDotFiles(provider: VolumeProvider) {
+  return interceptCalls(provider, async ({ method, proceed }) =>
+    method === 'list' ? (await proceed()).filter(({ name }) => !name.startsWith('.')) : proceed(),
+  );
+}
+
+/** The call takes effect and then fails with `code`. */
+export function loseReply(code: VolumeErrorCode): Interceptor {
+  return (call) => call.proceed().then(() => Promise.reject(createInjectedError(code)));
 }

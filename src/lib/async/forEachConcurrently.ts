@@ -1,6 +1,8 @@
+import { createTimeSlicer } from './createTimeSlicer';
+
 /**
- * Runs `action` on each value with at most `concurrency` in flight, and allocates nothing for a value before
- * its turn. After a failure it starts no more, and rejects once the running actions have ended.
+ * Runs `action` on each value, in time slices and with at most `concurrency` in flight. Unlike `pLimit().map`,
+ * it starts no more after a failure, and rejects only once the running actions have ended.
  */
 export async function forEachConcurrently<Value>(
   values: Value[],
@@ -8,13 +10,15 @@ export async function forEachConcurrently<Value>(
   action: (value: Value) => Promise<unknown>,
 ): Promise<void> {
   const sharedIterator = values.values();
+  const yieldWhenDue = createTimeSlicer();
   const errors: unknown[] = [];
   async function runWorker(): Promise<void> {
     for (const value of sharedIterator) {
       if (errors.length > 0) return;
       await action(value).catch((error: unknown) => errors.push(error));
+      await yieldWhenDue();
     }
   }
-  await Promise.all(Array.from({ length: concurrency }, runWorker));
+  await Promise.all(Array.from({ length: Math.min(concurrency, values.length) }, runWorker));
   if (errors.length > 0) throw errors[0];
 }

@@ -3,6 +3,7 @@ import { hasVolumeErrorCode } from '@/lib/volumes/VolumeError';
 import { createInitialSnapshot } from './createInitialSnapshot';
 import { getVolumeIds } from './describeRequest';
 import type { JobSecrets } from './JobRequest';
+import { isJobActive } from './jobStates';
 import type { Journal } from './journal/Journal';
 import { createJournal } from './journal/openJournals';
 import { createInverseRequest } from './operations/createInverseRequest';
@@ -49,7 +50,7 @@ export class Job {
   }
 
   get isActive(): boolean {
-    return !this.isFinished || this.snapshot.isUndoing;
+    return isJobActive(this.snapshot);
   }
 
   /** False for a removed connection, so that the job runs and fails with that cause. */

@@ -1,4 +1,3 @@
-import { createTimeSlicer } from '@/lib/async/createTimeSlicer';
 import { forEachConcurrently } from '@/lib/async/forEachConcurrently';
 import { sumSizes } from '@/lib/files/sumSizes';
 import { TRASH_DIRECTORY_PATH } from '@/lib/files/visibility';
@@ -76,9 +75,7 @@ function forEachOnVolume<Value>(
   values: Value[],
   action: (value: Value) => Promise<void>,
 ): Promise<void> {
-  const yieldWhenDue = createTimeSlicer();
-  return forEachConcurrently(values, provider.traits.maxConcurrency, async (value) => {
-    await action(value).catch(ignoreVolumeError);
-    await yieldWhenDue();
-  });
+  return forEachConcurrently(values, provider.traits.maxConcurrency, (value) =>
+    action(value).catch(ignoreVolumeError),
+  );
 }

@@ -12,7 +12,13 @@ type RecordOfType<Type extends RecordType> = Extract<JournalRecord, { type: Type
  * line with an id holds a whole record, and later ones hold only the changed fields.
  */
 export class Journal {
-  private readonly recordsByKey = new Map<string, JournalRecord>();
+  private readonly recordsByType: { [Type in RecordType]: Map<string, RecordOfType<Type>> } = {
+    directory: new Map(),
+    write: new Map(),
+    rename: new Map(),
+    trash: new Map(),
+    deletion: new Map(),
+  };
   private readonly idsByRecord = new WeakMap<JournalRecord, number>();
   private readonly versionWritesBySourcePath = new Map<string, WriteRecord[]>();
   private lastId = HEADER_ID;
@@ -23,23 +29,24 @@ export class Journal {
   ) {}
 
   findRecord<Type extends RecordType>(type: Type, key: string): RecordOfType<Type> | undefined {
-    const record = this.recordsByKey.get(`${type}:${key}`);
-    return record && hasType(record, type) ? record : undefined;
+    return this.recordsByType[type].get(key);
   }
 
-  getRecords<Type extends RecordType>(...types: Type[]): RecordOfType<Type>[] {
-    return [...this.recordsByKey.values()].filter((record): record is RecordOfType<Type> =>
-      types.some((type) => hasType(record, type)),
-    );
+  getRecords<Type extends RecordType>(type: Type): RecordOfType<Type>[] {
+    return [...this.recordsByType[type].values()];
   }
 
-  getAllRecords(): Iterable<JournalRecord> {
-    return this.recordsByKey.values();
+  getAllRecords(): JournalRecord[] {
+    return Object.values(this.recordsByType).flatMap((records): JournalRecord[] => [...records.values()]);
+  }
+
+  getDestinationRecords(): DestinationRecord[] {
+    return [...this.getRecords('directory'), ...this.getRecords('write')];
   }
 
   /** The files and directories that stand at the destination. */
   getCommittedRecords(): DestinationRecord[] {
-    return this.getRecords('directory', 'write').filter(({ state }) => state === 'committed');
+    return this.getDestinationRecords().filter(({ state }) => state === 'committed');
   }
 
   /** The most recent copy of any version of the object at `sourcePath`. */
@@ -59,7 +66,8 @@ export class Journal {
 
   /** Adds a record in memory only. It replaces an earlier one of the same type and key. */
   registerRecord(id: number, record: JournalRecord): void {
-    this.recordsByKey.set(`${record.type}:${record.key}`, record);
+    const recordsByKey: Map<string, JournalRecord> = this.recordsByType[record.type];
+    recordsByKey.set(record.key, record);
     this.idsByRecord.set(record, id);
     this.lastId = Math.max(this.lastId, id);
     if (record.type !== 'write' || record.source.remoteId === undefined) return;
@@ -77,8 +85,4 @@ export class Journal {
   private appendFields(id: number, fields: object): Promise<void> {
     return this.file.appendLine(JSON.stringify([id, fields]));
   }
-}
-
-function hasType<Type extends RecordType>(record: JournalRecord, type: Type): record is RecordOfType<Type> {
-  return record.type === type;
 }

@@ -41,7 +41,13 @@ const directoryRecordSchema = destinationSchema.extend({
   state: z.enum(['started', 'committed', 'discarded']),
 });
 
-const renameStepSchema = z.object({ source: referenceSchema, from: referenceSchema, toPath: z.string() });
+const renameStepSchema = z.object({
+  source: referenceSchema,
+  from: referenceSchema,
+  toPath: z.string(),
+  /** Set when several versions of one key move together. Empty means every version. */
+  remoteIds: z.array(z.string()).optional(),
+});
 
 const renameRecordSchema = z.object({
   type: z.literal('rename'),

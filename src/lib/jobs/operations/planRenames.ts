@@ -1,4 +1,5 @@
 import { getItemKey } from '@/lib/files/FileItem';
+import { groupBy } from '@/lib/files/groupItems';
 import { getComparisonKey, type NameRules, sanitizeName } from '@/lib/files/names';
 import { getParentPath, joinPath } from '@/lib/files/paths';
 import { createId } from '@/lib/storage/createId';
@@ -7,10 +8,11 @@ import type { RenameRequest } from '../JobRequest';
 import type { RenameRecord, RenameStep } from '../journal/journalRecords';
 import { getReference } from '../runItem';
 
-type Rename = RenameRequest['renames'][number];
+type Rename = RenameRequest['renames'][number] & Pick<RenameStep, 'remoteIds'>;
 
 /** Splits renames into independent sequences, in which each step frees the name that the next one takes. */
-export function planRenames(renames: Rename[], rules: NameRules): RenameRecord[] {
+export function planRenames(requestedRenames: Rename[], rules: NameRules): RenameRecord[] {
+  const renames = mergeVersions(requestedRenames);
   const getKey = (name: string) => getComparisonKey(name, rules);
   const oldNameKeys = new Set(renames.map(({ item }) => getKey(item.name)));
   const renamesByNewName = new Map(renames.map((rename) => [getKey(rename.newName), rename]));
@@ -35,16 +37,29 @@ export function planRenames(renames: Rename[], rules: NameRules): RenameRecord[]
   for (const first of unplannedRenames) {
     // Not a hidden temporary name: whatever happens, the user can still see the item.
     const intermediateName = sanitizeName(`${createId()} ${first.item.name}`, first.item.isDir, rules);
-    const firstStep = createStep({ item: first.item, newName: intermediateName });
-    const lastStep = { ...createStep(first), from: { path: firstStep.toPath } };
+    const firstStep = createStep({ ...first, newName: intermediateName });
+    const lastStep = {
+      ...createStep(first),
+      from: { path: firstStep.toPath },
+      remoteIds: first.remoteIds && [],
+    };
     records.push(createRecord(first, [firstStep, ...takeDependentSteps(first), lastStep], true));
   }
   return records;
 }
 
-function createStep({ item, newName }: Rename): RenameStep {
+/** The versions of one key that get the same new name are one rename. */
+function mergeVersions(renames: Rename[]): Rename[] {
+  const groups = groupBy(renames, ({ item, newName }) => joinPath(item.path, newName));
+  return Array.from(groups.values(), (versions) => {
+    if (versions.length === 1) return versions[0];
+    return { ...versions[0], remoteIds: versions.flatMap(({ item }) => item.remoteId ?? []) };
+  });
+}
+
+function createStep({ item, newName, remoteIds }: Rename): RenameStep {
   const source = getReference(item);
-  return { source, from: source, toPath: joinPath(getParentPath(item.path), newName) };
+  return { source, from: source, toPath: joinPath(getParentPath(item.path), newName), remoteIds };
 }
 
 function createRecord({ item }: Rename, steps: RenameStep[], isCycle: boolean): RenameRecord {

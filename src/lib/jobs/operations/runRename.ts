@@ -1,8 +1,7 @@
 import { forEachConcurrently } from '@/lib/async/forEachConcurrently';
 import type { FileItem } from '@/lib/files/FileItem';
-import { getParentLocation } from '@/lib/files/locations';
 import { findNameViolation } from '@/lib/files/names';
-import { getBaseName } from '@/lib/files/paths';
+import { getBaseName, getParentPath } from '@/lib/files/paths';
 import { hasVolumeErrorCode, VolumeError } from '@/lib/volumes/VolumeError';
 import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
 
@@ -30,8 +29,9 @@ export async function runRename(context: OperationContext, request: RenameReques
     (record) => context.journal.findRecord('rename', record.key) ?? record,
   );
   for (const { steps, doneCount } of records) context.progress.addTotals(steps.length - doneCount, 0);
-  // A directory may fall back to a copy, which is concurrent itself.
-  const concurrency = renames.some(({ item }) => item.isDir) ? 1 : provider.traits.maxConcurrency;
+  // The fallback is concurrent itself.
+  const mayFallBackToCopy = renames.some(({ item }) => item.isDir || item.versionTag);
+  const concurrency = mayFallBackToCopy ? 1 : provider.traits.maxConcurrency;
   await forEachConcurrently(records, concurrency, (record) => runSequence(context, provider, record));
 }
 
@@ -56,35 +56,60 @@ async function runSequence(
   }
 }
 
-/** Resolves to false when some files of a directory failed to move, which are then reported. */
+/** Resolves to false when the fallback failed to move some files, which it has reported. */
 async function runStep(
   context: OperationContext,
   provider: VolumeProvider,
   record: RenameRecord,
-  { from, toPath }: RenameStep,
+  step: RenameStep,
 ): Promise<boolean> {
-  const item = await provider.stat(from);
-  if (record.copiedStepIndex === record.doneCount) return !item || moveByCopy(context, item, toPath);
-  if (!item) throw new VolumeError('notFound', `No item at path=${from.path}`);
+  const { from, toPath } = step;
+  const items = await findStepItems(provider, step);
+  if (record.copiedStepIndex === record.doneCount) return moveByCopy(context, provider, items, toPath);
 
-  await context.journal.saveRecord(record, { isStepUncertain: true });
+  const [item] = items;
+  if (!item) throw new VolumeError('notFound', `No item at path=${from.path}`);
+  if (items.length === 1) {
+    await context.journal.saveRecord(record, { isStepUncertain: true });
+    if (await tryRename(provider, item, toPath)) return true;
+  }
+
+  const occupant = await provider.stat({ path: toPath });
+  if (occupant) throw new VolumeError('alreadyExists', `An item exists at path=${toPath}`);
+  await context.journal.saveRecord(record, { isStepUncertain: false, copiedStepIndex: record.doneCount });
+  return moveByCopy(context, provider, items, toPath);
+}
+
+async function findStepItems(provider: VolumeProvider, { from, remoteIds }: RenameStep): Promise<FileItem[]> {
+  if (!remoteIds) {
+    const item = await provider.stat(from);
+    return item ? [item] : [];
+  }
+  const versions = (await provider.list(getParentPath(from.path))).filter(({ path }) => path === from.path);
+  return remoteIds.length === 0
+    ? versions
+    : versions.filter(({ remoteId = '' }) => remoteIds.includes(remoteId));
+}
+
+async function tryRename(provider: VolumeProvider, item: FileItem, toPath: string): Promise<boolean> {
   try {
     await provider.rename(item, toPath);
     return true;
   } catch (error) {
-    if (!hasVolumeErrorCode(error, 'unsupported')) throw error;
+    if (hasVolumeErrorCode(error, 'unsupported')) return false;
+    throw error;
   }
-
-  if (await provider.stat({ path: toPath }))
-    throw new VolumeError('alreadyExists', `An item exists at path=${toPath}`);
-  await context.journal.saveRecord(record, { isStepUncertain: false, copiedStepIndex: record.doneCount });
-  return moveByCopy(context, item, toPath);
 }
 
-async function moveByCopy(context: OperationContext, item: FileItem, toPath: string): Promise<boolean> {
+async function moveByCopy(
+  context: OperationContext,
+  { volumeId }: VolumeProvider,
+  items: FileItem[],
+  toPath: string,
+): Promise<boolean> {
   const { failureCount } = context.progress;
-  const directory = await openDestination(context, getParentLocation(item));
-  const transfer = createTransfer(item, directory, 'keepBoth', getBaseName(toPath));
-  await copyItems(context, [transfer], { deletesSources: true });
+  const directory = await openDestination(context, { volumeId, path: getParentPath(toPath) });
+  const transfers = items.map((item) => createTransfer(item, directory, 'keepBoth', getBaseName(toPath)));
+  await copyItems(context, transfers, { deletesSources: true });
   return context.progress.failureCount === failureCount;
 }

@@ -1,4 +1,4 @@
-import { hasVolumeErrorCode, VolumeError } from '@/lib/volumes/VolumeError';
+import { isConnectivityError, VolumeError } from '@/lib/volumes/VolumeError';
 
 import type { JobDependencies } from '../JobDependencies';
 import type { Journal } from '../journal/Journal';
@@ -62,7 +62,7 @@ export class CleanupQueue {
     if (hasEnded && Date.now() - createdAt > MAX_JOURNAL_AGE_MS) return journal.file.deleteFile();
 
     this.waitingJournals.add(journal);
-    if (!hasVolumeErrorCode(error, 'unreachable', 'timeout')) return;
+    if (!isConnectivityError(error) || !this.dependencies.network.isOnline()) return;
     clearTimeout(this.retryTimer);
     this.retryTimer = setTimeout(() => this.retryAll(), MAX_PROBE_DELAY_MS);
   }

@@ -18,6 +18,7 @@ export class JobControl {
   private readonly abortController = new AbortController();
   private readonly probe = new ReachabilityProbe(() => this.resume());
   private readonly yieldWhenDue = createTimeSlicer();
+  private criticalSectionCount = 0;
   private pendingYield: Promise<void> | null = null;
 
   /** `isOffline` is true while the job needs a network and the device has none. */
@@ -58,14 +59,19 @@ export class JobControl {
   }
 
   /** Also lets touches and rendering run when a time slice has elapsed. Rejects once the job is cancelled. */
-  async waitUntilRunnable(): Promise<void> {
-    // Concurrent callers share one timer. With one each, they would run a slice each, back to back.
-    this.pendingYield ??= this.yieldWhenDue().then(() => {
-      this.pendingYield = null;
-    });
-    await this.pendingYield;
-    await this.changes.waitUntil(() => this.isAdmitted || this.signal.aborted);
-    this.signal.throwIfAborted();
+  waitUntilRunnable(): Promise<void> {
+    return this.waitUntil(() => this.isAdmitted);
+  }
+
+  /** A pause by the user lets `action` finish, so that it never leaves a replaced file under a temporary name. */
+  async runCriticalSection<Result>(action: () => Promise<Result>): Promise<Result> {
+    await this.waitUntilRunnable();
+    this.criticalSectionCount += 1;
+    try {
+      return await action();
+    } finally {
+      this.criticalSectionCount -= 1;
+    }
   }
 
   /** Pauses the job when `error` is a connectivity error, and rethrows any other. */
@@ -80,14 +86,27 @@ export class JobControl {
 
   /** Repeats `sendRequest` after each outage. */
   async runResumable<Result>(provider: VolumeProvider, sendRequest: () => Promise<Result>): Promise<Result> {
+    await this.waitUntil(
+      () => this.isAdmitted || (this.criticalSectionCount > 0 && !this.isWaitingForConnection),
+    );
     for (;;) {
-      await this.waitUntilRunnable();
       try {
         return await sendRequest();
       } catch (error) {
         this.pauseOrRethrow(error, provider);
       }
+      await this.waitUntilRunnable();
     }
+  }
+
+  private async waitUntil(mayRun: () => boolean): Promise<void> {
+    // Concurrent callers share one timer. With one each, they would run a slice each, back to back.
+    this.pendingYield ??= this.yieldWhenDue().then(() => {
+      this.pendingYield = null;
+    });
+    await this.pendingYield;
+    if (!mayRun()) await this.changes.waitUntil(() => mayRun() || this.signal.aborted);
+    this.signal.throwIfAborted();
   }
 
   private setPauseReason(reason: PauseReason | null): void {

@@ -4,6 +4,7 @@ import { getDestination, getVolumeIds } from '../describeRequest';
 import type { JobDependencies } from '../JobDependencies';
 import type { OperationContext } from '../OperationContext';
 import { settleJournal } from '../recovery/settleJournal';
+import { ignoreItemError } from '../runItem';
 import { createWriteLimiter } from '../write/createWriteLimiter';
 import { createJobProvider } from './createJobProvider';
 import { MediaScanQueue } from './MediaScanQueue';
@@ -28,7 +29,9 @@ export async function executeOperation(
     const context = createContext(jobParts, dependencies);
     try {
       await prepareRun(context);
-      return await operation(context).finally(() => context.tasks.drain());
+      await operation(context).finally(() => context.tasks.drain());
+      // The cleanup after the job tries again what fails here.
+      return await settleJournal(journal, context).catch(ignoreItemError);
     } catch (error) {
       control.pauseOrRethrow(
         error,
@@ -71,8 +74,8 @@ async function prepareRun(context: OperationContext): Promise<void> {
   progress.reset();
   await settleJournal(journal, context);
   const provider = context.getProvider(getDestination(journal.header.request).volumeId);
-  for (const { path, key } of journal.getCommittedRecords()) {
-    reservations.reservePath(provider, path, key);
+  for (const { path, key, state } of journal.getDestinationRecords()) {
+    if (state !== 'discarded') reservations.reservePath(provider, path, key);
     await control.waitUntilRunnable();
   }
 }

@@ -1,13 +1,14 @@
 import { type FileItem, getItemKey } from '@/lib/files/FileItem';
-import { groupBy } from '@/lib/files/groupItems';
 
 import type { OperationContext } from '../OperationContext';
 import { ignoreItemError, runItem } from '../runItem';
 import type { DestinationDirectory } from '../write/DestinationDirectory';
 import { openSubdirectory } from '../write/openDirectories';
 import { removeEmptyDirectories } from '../write/removeEmptyDirectories';
+import { AliasGuard } from './AliasGuard';
 import { assertTransfersFit } from './assertTransfersFit';
 import { FileCopier } from './FileCopier';
+import { orderTransfers } from './orderTransfers';
 import { scanSources } from './scanSources';
 import { type CopyOptions, createTransfer, type Transfer } from './Transfer';
 
@@ -20,7 +21,8 @@ export async function copyItems(
   const [firstTransfer] = transfers;
   if (!firstTransfer) return;
   const sourceProvider = context.getProvider(firstTransfer.source.volumeId);
-  const copier = new FileCopier(context, sourceProvider, options);
+  const aliasGuard = options.deletesSources ? new AliasGuard(context, sourceProvider) : null;
+  const copier = new FileCopier(context, options, aliasGuard);
   const sources = transfers.map(({ source }) => source);
   const tree = await scanSources(context, sources, (item) => !isExcluded(context, item, options));
   await assertTransfersFit(context, transfers, tree, options);
@@ -29,19 +31,19 @@ export async function copyItems(
   async function copyDirectory(transfer: Transfer): Promise<void> {
     const { source, conflictPolicy } = transfer;
     const children = tree.get(source.path);
-    const directory = children && (await runItem(context, source, () => openSubdirectory(context, transfer)));
+    const directory = children && (await openSubdirectory(context, transfer));
     if (!directory) return;
+    if (children.length === 0 && (await aliasGuard?.skipOwnDirectory(transfer, directory))) return;
     copiedDirectories.push({ source, directory });
     await copyLevel(children.map((child) => createTransfer(child, directory, conflictPolicy)));
   }
 
   async function copyLevel(levelTransfers: Transfer[]): Promise<void> {
-    const fileTransfers = levelTransfers.filter(({ isDir }) => !isDir);
-    for (const versions of groupBy(fileTransfers, ({ source }) => source.path).values()) {
-      await copier.startCopying(versions);
-    }
-    for (const transfer of levelTransfers) {
-      if (transfer.isDir) await copyDirectory(transfer);
+    for (const versions of await orderTransfers(context, levelTransfers)) {
+      const [transfer] = versions;
+      await runItem(context, transfer.source, () =>
+        transfer.isDir ? copyDirectory(transfer) : copier.startCopying(versions),
+      );
     }
   }
 

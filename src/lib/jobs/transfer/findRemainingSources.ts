@@ -24,11 +24,19 @@ export async function findRemainingSources(
   const { maxConcurrency } = provider.traits;
   const listedItems = new Map<string, FileItem>();
   const currentItems = new Map<FileItem, FileItem>();
+  const unreadablePaths = new Set<string>();
 
   async function listParent(siblings: NonEmptyArray<FileItem>): Promise<void> {
     if (siblings.length < MIN_LISTED_SOURCE_COUNT) return;
     const items = await provider.list(getParentPath(siblings[0].path)).catch(ignoreItemError);
     for (const item of items ?? []) listedItems.set(getItemKey(item), item);
+  }
+
+  function statSource(source: FileItem): Promise<FileItem | null> {
+    return provider.stat(source).catch((error: unknown) => {
+      unreadablePaths.add(source.path);
+      throw error;
+    });
   }
 
   async function findCurrentItem(source: FileItem): Promise<void> {
@@ -37,7 +45,7 @@ export async function findRemainingSources(
     const record = context.journal.findRecord('write', key);
     if (record?.state === 'committed' && record.method === 'rename') return;
 
-    const item = listedItems.get(key) ?? (await provider.stat(source));
+    const item = listedItems.get(key) ?? (await statSource(source));
     if (item?.isDir === source.isDir) {
       currentItems.set(source, { ...source, ...item, path: source.path, name: source.name });
     } else if (record?.state !== 'committed' && !context.journal.findRecord('directory', key)) {
@@ -50,5 +58,8 @@ export async function findRemainingSources(
   await forEachConcurrently(sources, maxConcurrency, (source) =>
     runItem(context, source, () => findCurrentItem(source)),
   );
-  return sources.flatMap((source) => currentItems.get(source) ?? []);
+  // The versions of one path wait for each other, so that a retry copies them in order.
+  return sources
+    .filter(({ path }) => !unreadablePaths.has(path))
+    .flatMap((source) => currentItems.get(source) ?? []);
 }

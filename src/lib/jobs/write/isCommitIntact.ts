@@ -1,6 +1,7 @@
+import { createTimeSlicer } from '@/lib/async/createTimeSlicer';
 import { getBaseName } from '@/lib/files/paths';
 import { isSameRevision } from '@/lib/files/Revision';
-import { haveSameBytes } from '@/lib/volumes/haveSameBytes';
+import { haveEqualBytes } from '@/lib/volumes/haveEqualBytes';
 
 import type { WriteRecord } from '../journal/journalRecords';
 import type { FileWrite } from './FileWrite';
@@ -19,5 +20,5 @@ export async function isCommitIntact(file: FileWrite, record: WriteRecord): Prom
 
   // With no temporary file as evidence, an object of the right size could be another client's.
   const needsComparison = record.method === 'atomic' && record.isInferred && file.isRepeatable;
-  return !needsComparison || haveSameBytes(file.readChunks(), provider.read(item));
+  return !needsComparison || haveEqualBytes(file.readChunks(), provider.read(item), createTimeSlicer());
 }

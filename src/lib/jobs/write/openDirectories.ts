@@ -63,6 +63,12 @@ async function openTarget(
   if (!target) return null;
   const { path, existingItem, renameReason } = target;
   const { provider } = request.directory;
+  // Some servers omit dot files from a listing.
+  const mayBeUnlisted = !existingItem && provider.traits.requiresNetwork && isHiddenName(getBaseName(path));
+  const unlistedItem = mayBeUnlisted && (await provider.stat({ path }));
+  if (unlistedItem)
+    return openTarget(context, request, reserveAfterCollision(context, request, path, unlistedItem));
+
   const record: DirectoryRecord = {
     type: 'directory',
     key: request.key,
@@ -75,9 +81,10 @@ async function openTarget(
   await context.journal.saveRecord(record);
   if (existingItem) return DestinationDirectory.openExisting(context, provider, path);
 
+  const emptyDirectory = new DestinationDirectory(context, provider, path);
   const occupant = await createUnlessOccupied(provider, path);
   await context.journal.saveRecord(record, { state: occupant ? 'discarded' : 'committed' });
-  if (!occupant) return new DestinationDirectory(context, provider, path);
+  if (!occupant) return emptyDirectory;
   return openTarget(context, request, reserveAfterCollision(context, request, path, occupant));
 }
 
@@ -89,8 +96,7 @@ async function createUnlessOccupied(provider: VolumeProvider, path: string): Pro
   } catch (error) {
     const occupant = isItemError(error) ? await provider.stat({ path }) : null;
     if (!occupant) throw error;
-    // An empty directory that the parent's listing would have shown is this call's own: its reply was lost.
-    const mayBeOwn = occupant.isDir && !isHiddenName(getBaseName(path));
-    return mayBeOwn && (await provider.list(path)).length === 0 ? null : occupant;
+    // An empty directory that was not there before is this call's own: its reply was lost.
+    return occupant.isDir && (await provider.list(path)).length === 0 ? null : occupant;
   }
 }

@@ -8,6 +8,8 @@ import type { OperationContext } from '../OperationContext';
 import { runItem } from '../runItem';
 import { removeEmptyDirectories } from './removeEmptyDirectories';
 
+const RECORDS_PER_APPEND = 200;
+
 /**
  * Removes what the job created and reports what it keeps: a file that has changed since or for which
  * `hasSource` is false, and a directory that is not empty.
@@ -27,7 +29,9 @@ export async function removeCreatedItems(
   );
   const directoryPaths = createdRecords.filter(({ type }) => type === 'directory').map(({ path }) => path);
   await removeEmptyDirectories(context, provider, directoryPaths);
-  await Promise.all(createdRecords.map((record) => journal.saveRecord(record, { state: 'discarded' })));
+  await forEachConcurrently(createdRecords, RECORDS_PER_APPEND, (record) =>
+    journal.saveRecord(record, { state: 'discarded' }),
+  );
 }
 
 async function removeFile(

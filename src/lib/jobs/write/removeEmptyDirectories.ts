@@ -1,6 +1,6 @@
 import { forEachConcurrently } from '@/lib/async/forEachConcurrently';
 import { groupByDepth } from '@/lib/files/groupItems';
-import { getBaseName, getParentPath } from '@/lib/files/paths';
+import { getParentPath } from '@/lib/files/paths';
 import { hasVolumeErrorCode } from '@/lib/volumes/VolumeError';
 import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
 
@@ -14,7 +14,6 @@ export async function removeEmptyDirectories(
   paths: string[],
 ): Promise<void> {
   if (paths.length === 0) return;
-  const { volumeId, traits } = provider;
   const nonEmptyPaths = new Set(
     context.progress.outcomes
       .filter((outcome) => outcome.kind !== 'failed' || outcome.error !== 'notFound')
@@ -23,14 +22,8 @@ export async function removeEmptyDirectories(
 
   async function tryRemove(path: string): Promise<boolean> {
     try {
-      await provider.delete({
-        volumeId,
-        path,
-        name: getBaseName(path),
-        isDir: true,
-        size: 0,
-        modifiedAt: null,
-      });
+      const item = await provider.stat({ path });
+      if (item?.isDir) await provider.delete(item);
       return true;
     } catch (error) {
       if (hasVolumeErrorCode(error, 'notEmpty')) {
@@ -43,7 +36,7 @@ export async function removeEmptyDirectories(
   }
 
   for (const level of groupByDepth(paths, (path) => path).reverse()) {
-    await forEachConcurrently(level, traits.maxConcurrency, async (path) => {
+    await forEachConcurrently(level, provider.traits.maxConcurrency, async (path) => {
       if (nonEmptyPaths.has(path) || !(await tryRemove(path))) nonEmptyPaths.add(getParentPath(path));
     });
   }

@@ -28,7 +28,7 @@ export async function renameIntoPlace(
   if (backupPath) journal.file.assertDurable();
 
   try {
-    const { remoteId } = await renameOver(provider, stagedItem, target, backupPath);
+    const { remoteId } = await renameOver(context, provider, stagedItem, target, backupPath);
     const committedRevision = getRevision({ ...stagedItem, remoteId });
     await journal.saveRecord(record, { state: 'committed', committedRevision });
     context.mediaScans.addPath(provider, record.path);
@@ -49,6 +49,7 @@ export async function renameIntoPlace(
 }
 
 async function renameOver(
+  { control }: OperationContext,
   provider: VolumeProvider,
   stagedItem: FileItem,
   { path, existingItem }: Target,
@@ -57,8 +58,10 @@ async function renameOver(
   if (existingItem && provider.replace) return provider.replace(stagedItem, path);
   if (!existingItem || !backupPath) return provider.rename(stagedItem, path);
 
-  const { remoteId } = await provider.rename(existingItem, backupPath);
-  const result = await provider.rename(stagedItem, path);
-  await provider.delete({ ...existingItem, path: backupPath, name: getBaseName(backupPath), remoteId });
-  return result;
+  return control.runCriticalSection(async () => {
+    const { remoteId } = await provider.rename(existingItem, backupPath);
+    const result = await provider.rename(stagedItem, path);
+    await provider.delete({ ...existingItem, path: backupPath, name: getBaseName(backupPath), remoteId });
+    return result;
+  });
 }

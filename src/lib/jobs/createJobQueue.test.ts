@@ -1,0 +1,185 @@
+import { getItem } from '../../../dev/volumes/fileTrees';
+import {
+  createTransferRequest,
+  runCopyJob,
+  runDeleteJob,
+  startTransferJob,
+} from '../../../test/support/jobs';
+import { blockCall, failCall, recordCalls } from '../../../test/support/providerFaults';
+import { readTextTree } from '../../../test/support/volumes';
+import { createVolume } from '../../../test/support/volumeVariants';
+
+/** Starts a transfer of `/a` that stays in its write until `release` is called. */
+async function startBlockedTransfer(variant = 'phone', options = {}) {
+  const source = await createVolume('phone', { '/a': 'first', '/other/a': 'second', '/b': 'b' });
+  const { volume: destination, reached, release } = blockCall(await createVolume(variant), 'write');
+  const { harness, jobId } = await startTransferJob({ source, destination, paths: ['/a'], ...options });
+  await reached;
+
+  async function enqueueTransfer(otherOptions) {
+    return harness.queue.enqueue(
+      await createTransferRequest({ source, destination, ...options, ...otherOptions }),
+    );
+  }
+  return { harness, queue: harness.queue, jobId, source, destination, release, enqueueTransfer };
+}
+
+describe('scheduling', () => {
+  it('queues a second local transfer until the first has finished', async () => {
+    const { harness, queue, release, enqueueTransfer } = await startBlockedTransfer();
+
+    const secondJobId = await enqueueTransfer({ paths: ['/b'] });
+    expect(harness.getJob(secondJobId).state).toBe('queued');
+
+    release();
+    expect((await queue.waitUntilFinished(secondJobId)).state).toBe('done');
+  });
+
+  it('runs the next transfer while the first is paused', async () => {
+    const { queue, jobId, enqueueTransfer } = await startBlockedTransfer();
+    const secondJobId = await enqueueTransfer({ paths: ['/b'] });
+
+    queue.pause(jobId);
+
+    expect((await queue.waitUntilFinished(secondJobId)).state).toBe('done');
+  });
+
+  it('runs a local transfer beside an upload', async () => {
+    const { queue, source, enqueueTransfer } = await startBlockedTransfer('share');
+
+    const localJobId = await enqueueTransfer({ paths: ['/b'], destination: source });
+
+    expect((await queue.waitUntilFinished(localJobId)).state).toBe('done');
+  });
+
+  it('runs a rename beside a transfer', async () => {
+    const { harness, source } = await startBlockedTransfer();
+
+    const job = await harness.runJob({
+      op: 'rename',
+      renames: [{ item: await getItem(source, '/b'), newName: 'c' }],
+    });
+
+    expect(job.state).toBe('done');
+  });
+
+  it('runs a delete and a restore beside a transfer', async () => {
+    const { harness, source } = await startBlockedTransfer();
+    await runDeleteJob(source, ['/b'], { harness });
+
+    const job = await harness.runJob({ op: 'restore', entries: harness.trash.getEntries() });
+
+    expect(job.state).toBe('done');
+  });
+});
+
+describe.each(['phone', 'share', 'bucket'])('two jobs that write one name to a %s', (variant) => {
+  it.each(['keepBoth', 'overwrite'])('lose neither result under %s', async (conflictPolicy) => {
+    const { queue, jobId, destination, release, enqueueTransfer } = await startBlockedTransfer(variant, {
+      op: 'move',
+      conflictPolicy,
+    });
+    queue.pause(jobId);
+    await queue.waitUntilFinished(await enqueueTransfer({ paths: ['/other/a'] }));
+
+    queue.resume(jobId);
+    release();
+    await queue.waitUntilFinished(jobId);
+
+    expect(await readTextTree(destination)).toEqual({ '/a': 'first', '/a (2)': 'second' });
+  });
+});
+
+describe('cancel', () => {
+  it('keeps the source of a running move and leaves nothing at the destination', async () => {
+    const { queue, jobId, source, destination, release } = await startBlockedTransfer('phone', {
+      op: 'move',
+    });
+
+    queue.cancel(jobId);
+    release();
+
+    expect((await queue.waitUntilFinished(jobId)).state).toBe('cancelled');
+    expect([(await readTextTree(source))['/a'], await readTextTree(destination)]).toEqual(['first', {}]);
+  });
+
+  it('ends a queued job', async () => {
+    const { queue, enqueueTransfer } = await startBlockedTransfer();
+    const queuedJobId = await enqueueTransfer({ paths: ['/b'] });
+
+    queue.cancel(queuedJobId);
+
+    expect((await queue.waitUntilFinished(queuedJobId)).state).toBe('cancelled');
+  });
+});
+
+describe('retry', () => {
+  async function runPartlyFailedCopy() {
+    const source = await createVolume('phone', { '/x/a': 'a', '/x/b': 'b' });
+    const { volume, getCalls } = recordCalls(await createVolume('phone', { '/x': null }));
+    return {
+      volume,
+      getCalls,
+      ...(await runCopyJob({ source, destination: failCall(volume, 'write', 2, 'io') })),
+    };
+  }
+
+  it('writes only the failed item, into the directory of the first attempt', async () => {
+    const { harness, job, volume, getCalls } = await runPartlyFailedCopy();
+
+    await harness.retryJob(job.id);
+
+    expect(await readTextTree(volume)).toEqual({ '/x': null, '/x (2)/a': 'a', '/x (2)/b': 'b' });
+    expect(getCalls('write')).toHaveLength(2);
+  });
+
+  it('replaces the failed job', async () => {
+    const { harness, job } = await runPartlyFailedCopy();
+
+    const retriedJob = await harness.retryJob(job.id);
+
+    expect(harness.queue.getJobs()).toEqual([retriedJob]);
+  });
+});
+
+describe('the list of jobs', () => {
+  it('keeps the snapshot of a job while only another one changes', async () => {
+    const source = await createVolume('phone', { '/a': 'a' });
+    const { harness, job } = await runCopyJob({ source, destination: source });
+
+    await runDeleteJob(source, ['/a'], { harness });
+
+    expect(harness.getJob(job.id)).toBe(job);
+  });
+
+  it.each(['pause', 'resume', 'cancel', 'retry'])('ignores %s for a job that is done', async (command) => {
+    const source = await createVolume('phone', { '/a': 'a' });
+    const { harness, job } = await runCopyJob({ source, destination: source });
+
+    harness.queue[command](job.id);
+
+    expect(harness.queue.getJobs()).toEqual([job]);
+  });
+
+  it('keeps only the active jobs after clearFinished', async () => {
+    const { harness, queue, jobId, source } = await startBlockedTransfer();
+    await runDeleteJob(source, ['/b'], { harness });
+
+    queue.clearFinished();
+
+    expect(queue.getJobs()).toMatchObject([{ id: jobId }]);
+  });
+
+  it('shows a job whose volume has been removed as failed', async () => {
+    const { harness, queue, source, release, enqueueTransfer } = await startBlockedTransfer();
+    const queuedJobId = await enqueueTransfer({ paths: ['/b'] });
+
+    harness.volumes = [source];
+    release();
+
+    expect(await queue.waitUntilFinished(queuedJobId)).toMatchObject({
+      state: 'failed',
+      error: 'volumeUnavailable',
+    });
+  });
+});
