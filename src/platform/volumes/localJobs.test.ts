@@ -131,6 +131,7 @@ describe.each([
 
     await queue.undo(job.id);
 
+    expect(queue.getJobs()).toMatchObject([{ state: 'undone' }]);
     expect(readHostDigests(CARD_PATH)).toEqual({});
   });
 
@@ -142,8 +143,9 @@ describe.each([
       return write(...parameters).finally(() => delete fakeDevice.errnoByOperation.write);
     });
 
-    await transferTree('move', internal, card);
+    const job = await transferTree('move', internal, card);
 
+    expect(job.error).toBe('diskFull');
     expect([await readTextTree(internal), await readTextTree(card)]).toEqual([{ '/Tree': 'content' }, {}]);
   });
 
@@ -160,7 +162,7 @@ describe.each([
     const expectedDigests = writeHostTree(CARD_PATH);
     await moveCardTreeToTrash();
 
-    await runJob({ op: 'restore', entries: trash.getEntries() });
+    await runJob({ op: 'restore', entries: [trash.getEntries()[0]] });
 
     expect(readHostDigests(CARD_PATH)).toEqual({ ...expectedDigests, '.trash': null });
   });
