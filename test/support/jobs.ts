@@ -8,6 +8,7 @@ import type { TrashStore } from '@/lib/trash/Trash';
 import { VolumeError } from '@/lib/volumes/VolumeError';
 import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
 
+import { createMemoryJournalStore, createMemoryKeyValueStore } from '../../dev/device/memoryStores';
 import { getItem } from '../../dev/volumes/fileTrees';
 import { STREAM_METHODS } from './interceptCalls';
 
@@ -33,19 +34,8 @@ export class JobHarness {
   trash: TrashStore;
   readonly journalFiles = new Map<string, string>();
   readonly storedValues = new Map<string, string>();
-  readonly journalStore = {
-    appendText: async (name, text) =>
-      void this.journalFiles.set(name, (this.journalFiles.get(name) ?? '') + text),
-    readText: async (name) => this.journalFiles.get(name),
-    listNames: async () => [...this.journalFiles.keys()],
-    deleteFile: async (name) => void this.journalFiles.delete(name),
-  };
-  readonly keyValueStore = {
-    getItem: async (key) => this.storedValues.get(key) ?? null,
-    setItem: async (key, value) => void this.storedValues.set(key, value),
-    removeItem: async (key) => void this.storedValues.delete(key),
-    getAllKeys: async () => [...this.storedValues.keys()],
-  };
+  readonly journalStore = createMemoryJournalStore(this.journalFiles);
+  readonly keyValueStore = createMemoryKeyValueStore(this.storedValues);
   isOnline = true;
   private appProcess: { isAlive: boolean; networkChanges: ChangeEmitter };
 

@@ -11,6 +11,10 @@ export const JOB_ERROR_TEXT: Record<JobErrorCode, ErrorText> = {
     title: 'A file and a folder have the same name',
     advice: 'Rename one of them, or choose Keep both.',
   },
+  copyChanged: {
+    title: 'The copy was changed or removed during the move',
+    advice: 'The original is untouched. Try again.',
+  },
   journalUnwritable: {
     title: 'The phone’s storage is too full to do this safely',
     advice: 'Free up some space on the phone and try again.',

@@ -1,6 +1,6 @@
 import { CodedError } from '@/lib/errors/CodedError';
 
-export type JobErrorCode = 'destinationInsideSource' | 'typeConflict' | 'journalUnwritable';
+export type JobErrorCode = 'destinationInsideSource' | 'typeConflict' | 'copyChanged' | 'journalUnwritable';
 
 export class JobError extends CodedError<JobErrorCode> {
   override name = 'JobError';

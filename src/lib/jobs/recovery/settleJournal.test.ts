@@ -42,6 +42,13 @@ async function interruptSecondFile(options = {}) {
   return { source, destination, getCalls, ...(await interruptTransfer(transfer)) };
 }
 
+async function interruptOverwrite(method, callNumber) {
+  const source = await createVolume('phone', { '/a': 'new' });
+  const destination = await createVolume('phone', { '/a': 'old' });
+  const transfer = { source, destination, conflictPolicy: 'overwrite', method, callNumber };
+  return { destination, ...(await interruptTransfer(transfer)) };
+}
+
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
@@ -133,15 +140,7 @@ describe('after process death', () => {
     ['between its two renames', 'rename', 2, 'old'],
     ['before the old file is deleted', 'delete', 1, 'new'],
   ])('start-up repairs an overwrite cut off %s', async (_, method, callNumber, expectedContent) => {
-    const source = await createVolume('phone', { '/a': 'new' });
-    const destination = await createVolume('phone', { '/a': 'old' });
-    const { harness } = await interruptTransfer({
-      source,
-      destination,
-      conflictPolicy: 'overwrite',
-      method,
-      callNumber,
-    });
+    const { harness, destination } = await interruptOverwrite(method, callNumber);
 
     await harness.restart();
 
@@ -149,15 +148,7 @@ describe('after process death', () => {
   });
 
   it('start-up keeps both when another app has taken the name of a half-replaced file', async () => {
-    const source = await createVolume('phone', { '/a': 'new' });
-    const destination = await createVolume('phone', { '/a': 'old' });
-    const { harness } = await interruptTransfer({
-      source,
-      destination,
-      conflictPolicy: 'overwrite',
-      method: 'rename',
-      callNumber: 2,
-    });
+    const { harness, destination } = await interruptOverwrite('rename', 2);
     await writeFileTree(destination, { '/a': 'app' });
 
     await harness.restart();

@@ -176,6 +176,33 @@ describe('a pause by hand', () => {
     expect(await destination.list('/')).toMatchObject([{ name: 'big', size: 8 * MIB }]);
   });
 
+  it.each([
+    ['source', 'edited'],
+    ['destination', 'original'],
+  ])(
+    'keeps the source of a move when the file is edited at the %s during it',
+    async (editedSide, expectedContent) => {
+      // The second lookup is the one just before the delete.
+      const {
+        volume: source,
+        reached,
+        release,
+      } = blockCall(await createVolume('phone', { '/a': 'original' }), 'stat', 2);
+      const volumes = { source, destination: await createVolume('phone') };
+      const { harness, jobId } = await startTransferJob({ op: 'move', ...volumes });
+      await reached;
+      harness.queue.pause(jobId);
+      release();
+      await jest.runAllTimersAsync();
+      await writeFileTree(volumes[editedSide], { '/a': 'edited' });
+
+      harness.queue.resume(jobId);
+      await jest.runAllTimersAsync();
+
+      expect(await readTextTree(source)).toEqual({ '/a': expectedContent });
+    },
+  );
+
   it('lets an overwrite finish its two renames', async () => {
     const source = await createVolume('phone', { '/a': 'new' });
     const {

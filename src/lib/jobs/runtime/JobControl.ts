@@ -13,8 +13,7 @@ export class JobControl {
   pauseReason: PauseReason | null = 'interrupted';
   /** The scheduler has let the job run. A pause takes this away, so a paused job blocks no other. */
   isAdmitted = false;
-  /** A listing taken at a lower count predates a pause, and may be hours old. */
-  pauseCount = 0;
+  private pauseController = new AbortController();
   private readonly abortController = new AbortController();
   private readonly probe = new ReachabilityProbe(() => this.resume());
   private readonly yieldWhenDue = createTimeSlicer();
@@ -28,7 +27,12 @@ export class JobControl {
     return this.abortController.signal;
   }
 
-  get isWaitingForConnection(): boolean {
+  /** Aborts when the job next pauses. Whatever was looked up before then may be hours old. */
+  get nextPauseSignal(): AbortSignal {
+    return this.pauseController.signal;
+  }
+
+  private get isWaitingForConnection(): boolean {
     return this.pauseReason === 'offline' || this.pauseReason === 'unreachable';
   }
 
@@ -39,7 +43,8 @@ export class JobControl {
 
   pause(reason: PauseReason): void {
     this.isAdmitted = false;
-    this.pauseCount += 1;
+    this.pauseController.abort();
+    this.pauseController = new AbortController();
     this.setPauseReason(reason);
   }
 

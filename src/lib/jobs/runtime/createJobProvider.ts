@@ -73,7 +73,11 @@ export function createJobProvider(provider: VolumeProvider, control: JobControl)
       readResumably(provider, control, item, { ...options, signal: combineSignals(options) }),
     write: (path, content, options) =>
       runWrite((writeOptions) => provider.write(path, content, writeOptions), options),
-    delete: (item) => runCall(() => provider.delete(item, { signal })),
+    delete: (item, options) =>
+      runCall(() => {
+        options?.signal?.throwIfAborted();
+        return provider.delete(item, { signal });
+      }),
     rename: (item, path) => runRename(item, path, () => provider.rename(item, path, renameOptions)),
     createDirectory: (path) => runCall(() => provider.createDirectory(path, { signal })),
     replace:

@@ -6,6 +6,8 @@ import { readTextTree } from '../../../../test/support/volumes';
 import { createVolume } from '../../../../test/support/volumeVariants';
 import { CONFLICT_POLICIES } from '../JobRequest';
 
+const VERSIONS_AS_FILES = { '/x/a.txt': 'v3', '/x/a (2).txt': 'v2', '/x/a (3).txt': 'v1' };
+
 function createBucketWithVersions() {
   return createVolume('versionedBucket', { '/x/a.txt': 'v1' }, { '/x/a.txt': 'v2' }, { '/x/a.txt': 'v3' });
 }
@@ -29,11 +31,7 @@ describe('versions of one key', () => {
 
     await runCopyJob({ source: await createBucketWithVersions(), destination, conflictPolicy });
 
-    expect(await readTextTree(destination)).toEqual({
-      '/x/a.txt': 'v3',
-      '/x/a (2).txt': 'v2',
-      '/x/a (3).txt': 'v1',
-    });
+    expect(await readTextTree(destination)).toEqual(VERSIONS_AS_FILES);
   });
 
   it('gives the name to the newest in whichever order they were selected', async () => {
@@ -85,11 +83,7 @@ describe('versions of one key', () => {
 
     await harness.retryJob(job.id);
 
-    expect(await readTextTree(destination)).toEqual({
-      '/x/a.txt': 'v3',
-      '/x/a (2).txt': 'v2',
-      '/x/a (3).txt': 'v1',
-    });
+    expect(await readTextTree(destination)).toEqual(VERSIONS_AS_FILES);
   });
 
   it('stay at the source of a move when they are excluded', async () => {

@@ -3,10 +3,12 @@ import { isSameRevision } from '@/lib/files/Revision';
 import { hasVolumeErrorCode } from '@/lib/volumes/VolumeError';
 import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
 
+import { JobError } from '../JobError';
 import type { WriteRecord } from '../journal/journalRecords';
 import type { OperationContext } from '../OperationContext';
-import { getReference, reportItemError } from '../runItem';
+import { reportItemError } from '../runItem';
 import { writeFile } from '../write/writeFile';
+import { deleteSource } from './deleteSource';
 import type { CopyOptions, Transfer } from './Transfer';
 
 const MAX_RESTART_COUNT = 2;
@@ -19,6 +21,7 @@ export async function copyFile(
   previousVersion?: WriteRecord,
 ): Promise<boolean> {
   const provider = context.getProvider(transfer.source.volumeId);
+  const { nextPauseSignal } = context.control;
   const progress = context.progress.trackFile(transfer.source.name, transfer.source.size);
 
   async function copyRevision(item: FileItem, restartCount: number): Promise<void> {
@@ -41,17 +44,20 @@ export async function copyFile(
       if (!changedItem) throw error;
       return copyRevision(changedItem, restartCount + 1);
     }
-    if (record && deletesSources) await deleteIfUnchanged(context, provider, item);
+    if (!record || !deletesSources) return;
+    await deleteSource(context, item, async () => {
+      if (nextPauseSignal.aborted) await assertCopyIntact(transfer, record);
+    });
   }
 
   try {
     await copyRevision(transfer.source, 0);
-    progress.finish();
     return true;
   } catch (error) {
     reportItemError(context, transfer.source, error);
-    progress.finish();
     return false;
+  } finally {
+    progress.finish();
   }
 }
 
@@ -66,18 +72,14 @@ async function findChangedSource(
   return currentItem && !currentItem.isDir && !isSameRevision(currentItem, item) ? currentItem : null;
 }
 
-async function deleteIfUnchanged(
-  context: OperationContext,
-  provider: VolumeProvider,
-  item: FileItem,
+async function assertCopyIntact(
+  { directory }: Transfer,
+  { path, committedRevision }: WriteRecord,
 ): Promise<void> {
-  // Where `remoteId` is an etag, a changed file is found only by its path.
-  const currentItem = (await provider.stat(item)) ?? (await provider.stat({ path: item.path }));
-  if (!currentItem) return;
-  if (!isSameRevision(currentItem, item)) {
-    context.progress.addOutcome({ ...getReference(item), kind: 'kept', reason: 'changed' });
-    return;
-  }
-  await provider.delete(item);
-  context.mediaScans.addPath(provider, item.path);
+  const copy = await directory.provider.stat({ path, remoteId: committedRevision?.remoteId });
+  if (copy && committedRevision && isSameRevision(copy, committedRevision)) return;
+  throw new JobError(
+    'copyChanged',
+    `The copy at path=${path} was changed or removed while the job was paused`,
+  );
 }

@@ -11,16 +11,16 @@ export class DestinationDirectory {
   /** The cache of `openDirectoryPath`, keyed by `getNameKey`. */
   readonly openedSubdirectories = new Map<string, DestinationDirectory>();
   private readonly childrenByKey = new Map<string, FileItem>();
-  private readonly pauseCountAtListing: number;
+  private readonly pauseSignal: AbortSignal;
 
   /** Starts with no children, which is right for a directory that the job has just created. */
   constructor(
-    private readonly context: OperationContext,
+    context: OperationContext,
     readonly provider: VolumeProvider,
     readonly path: string,
   ) {
     this.verifier = new BatchVerifier(context, provider, path);
-    this.pauseCountAtListing = context.control.pauseCount;
+    this.pauseSignal = context.control.nextPauseSignal;
   }
 
   static async openExisting(
@@ -39,7 +39,7 @@ export class DestinationDirectory {
   }
 
   get isListingStale(): boolean {
-    return this.context.control.pauseCount !== this.pauseCountAtListing;
+    return this.pauseSignal.aborted;
   }
 
   getNameKey(name: string): string {
