@@ -47,21 +47,21 @@ export function assertSizeMatches(path: string, expectedByteCount: number, byteC
   throw new VolumeError('sizeMismatch', message);
 }
 
-/** Yields the same bytes in chunks of exactly `chunkByteCount`. Only the last one is shorter, and none is empty. */
-export async function* resizeChunks(
+/** Copies the bytes into buffers from `getBuffer`, and yields each one when it is full, then any remainder. */
+export async function* fillBuffers(
   chunks: AsyncIterable<Uint8Array>,
-  chunkByteCount: number,
+  getBuffer: () => Uint8Array,
 ): AsyncGenerator<Uint8Array, undefined> {
   let buffer: Uint8Array | null = null;
   let bufferedByteCount = 0;
   for await (const chunk of chunks) {
     for (let byteOffset = 0; byteOffset < chunk.length;) {
-      const slice = chunk.subarray(byteOffset, byteOffset + chunkByteCount - bufferedByteCount);
-      buffer ??= new Uint8Array(chunkByteCount);
+      buffer ??= getBuffer();
+      const slice = chunk.subarray(byteOffset, byteOffset + buffer.length - bufferedByteCount);
       buffer.set(slice, bufferedByteCount);
       byteOffset += slice.length;
       bufferedByteCount += slice.length;
-      if (bufferedByteCount < chunkByteCount) continue;
+      if (bufferedByteCount < buffer.length) continue;
       yield buffer;
       buffer = null;
       bufferedByteCount = 0;

@@ -13,6 +13,9 @@ export const LOOPBACK_HOST = '127.0.0.1';
 const START_TIMEOUT_MS = 60_000;
 const POLL_INTERVAL_MS = 50;
 
+/** Runs the server, and kills its process group when standard input closes, so it never outlives this process. */
+const WATCHDOG_SCRIPT = 'exec 3<&0; (read line <&3; kill -KILL -$$) & exec "$@"';
+
 interface ServerCommand {
   program: string;
   args: string[];
@@ -61,35 +64,27 @@ export async function createServerDirectory(serverName: string) {
 export async function startServerProcess(command: ServerCommand) {
   let child: ChildProcess | undefined;
 
-  /** The negative pid addresses the process group, which includes the server's workers. */
-  function signalProcessGroup() {
-    if (isRunning(child)) process.kill(-child.pid, 'SIGKILL');
-  }
-
   async function kill() {
-    signalProcessGroup();
-    if (isRunning(child)) await once(child, 'close');
+    if (!isRunning(child)) return;
+    // The negative pid addresses the server's own process group, which includes its workers.
+    process.kill(-child.pid, 'SIGKILL');
+    await once(child, 'close');
   }
 
   async function restart() {
     await kill();
     // The server gets no inherited settings, such as a proxy or the developer's own credentials.
     const env = { PATH: process.env.PATH, HOME: command.directory, ...command.env };
-    child = spawn(findProgram(command.program), command.args, {
-      cwd: command.directory,
-      env,
-      detached: true,
-    });
+    const args = ['-c', WATCHDOG_SCRIPT, 'sh', findProgram(command.program), ...command.args];
+    child = spawn('sh', args, { cwd: command.directory, env, detached: true });
     await waitUntilReady(child, command);
   }
 
   async function stop() {
     await kill();
-    process.off('exit', signalProcessGroup);
     await rm(command.directory, { recursive: true, force: true });
   }
 
-  process.on('exit', signalProcessGroup);
   try {
     await restart();
     await command.setUp?.();

@@ -1,4 +1,5 @@
 import { XMLParser } from 'fast-xml-parser';
+import pLimit from 'p-limit';
 
 import { createTimeSlicer } from '@/lib/async/createTimeSlicer';
 
@@ -27,6 +28,10 @@ const parser = new XMLParser({
   jPath: false,
 });
 
+/** Shared by all documents, so that concurrent listings do not add up to one long block. */
+const limitParsing = pLimit(1);
+const yieldWhenDue = createTimeSlicer();
+
 /** The local name of the document's root element, or null when `xml` has none. */
 export function getRootName(xml: string): string | null {
   return ROOT_START_TAG.exec(xml)?.[1] ?? null;
@@ -48,14 +53,19 @@ export async function* parseXmlInSlices(
 ): AsyncGenerator<XmlContent> {
   const content = extractRootContent(xml, rootName);
   const entryEndTag = new RegExp(`</${NAMESPACE_PREFIX}(?:${entryNames.join('|')})\\s*>`, 'g');
-  const yieldWhenDue = createTimeSlicer();
   for (let startIndex = 0; startIndex < content.length;) {
     entryEndTag.lastIndex = startIndex + SLICE_CHARACTER_COUNT;
     const endIndex = entryEndTag.test(content) ? entryEndTag.lastIndex : content.length;
-    yield parseFragment(content.slice(startIndex, endIndex));
+    const fragment = content.slice(startIndex, endIndex);
+    yield startIndex === 0 ? parseFragment(fragment) : await parseInTurn(fragment);
     startIndex = endIndex;
-    await yieldWhenDue();
   }
+}
+
+/** The text of the first element called `name`, found without parsing the rest of a long document. */
+export function peekText(xml: string, name: string): string {
+  const element = new RegExp(`<(${NAMESPACE_PREFIX}${name})>[^]*?</\\1>`).exec(xml)?.[0];
+  return element === undefined ? '' : getText(parseFragment(element), name);
 }
 
 export function escapeXmlText(text: string): string {
@@ -93,6 +103,13 @@ function extractRootContent(xml: string, rootName: string): string {
     );
   }
   return xml.slice(startTag.index + startTag[0].length, endTagIndex);
+}
+
+function parseInTurn(fragment: string): Promise<XmlContent> {
+  return limitParsing(async () => {
+    await yieldWhenDue();
+    return parseFragment(fragment);
+  });
 }
 
 function parseFragment(fragment: string): XmlContent {

@@ -31,7 +31,7 @@ export class BucketTree {
       const listedKeys = getListedKeys(page);
       exists ||= listedKeys.length > 0;
       const histories = groupByKey([...deferredEntries, ...page.entries]);
-      deferredEntries = (page.nextPageQuery && histories.pop()) ?? [];
+      deferredEntries = page.isLast ? [] : (histories.pop() ?? []);
       yield [
         ...listedKeys.flatMap((key) => this.createNewDirectories(this.getDirectoryPath(key), directoryPaths)),
         ...histories.flatMap((history) => this.createVersionItems(history)),

@@ -1,14 +1,23 @@
+import { deferRejection } from '@/lib/async/mapAhead';
+
 import { decodeBody } from '../http/HttpMessage';
 import { getRootName } from '../http/xml';
 import { hasVolumeErrorCode, VolumeError } from '../VolumeError';
 import type { CallOptions } from '../VolumeProvider';
-import { getListedKeys, type ListingPage, parseListingPage } from './parseListingPage';
+import {
+  getListedKeys,
+  getListingRootName,
+  type ListingDocument,
+  type ListingPage,
+  parseListingPage,
+  parseNextPageQuery,
+} from './parseListingPage';
 import type { Query, S3Client } from './S3Client';
 
 export interface ListingRequest {
   prefix: string;
   isRecursive: boolean;
-  /** Defaults to the server's limit, which is usually 1,000. */
+  /** For a caller that stops early. A full listing uses the server's limit, which is usually 1,000. */
   pageSize?: number;
 }
 
@@ -20,33 +29,48 @@ export class ObjectLister {
   constructor(private readonly client: S3Client) {}
 
   async *listPages(request: ListingRequest, options?: CallOptions): AsyncGenerator<ListingPage> {
-    let pageQuery: Query | null = {};
-    while (pageQuery) {
-      const page = await this.fetchPage(request, options, pageQuery);
-      if (JSON.stringify(page.nextPageQuery) === JSON.stringify(pageQuery)) {
-        throw new VolumeError('invalidResponse', `The listing of prefix=${request.prefix} repeats a page`);
-      }
+    for await (const document of this.fetchDocuments(request, options)) {
+      const page = await parseListingPage(document);
       // A recursive delete acts on whatever is listed.
       if (!getListedKeys(page).every((key) => key.startsWith(request.prefix))) {
         throw new VolumeError('invalidResponse', `The listing holds a key outside prefix=${request.prefix}`);
       }
       yield page;
-      pageQuery = page.nextPageQuery;
     }
   }
 
   /** Lists `prefix` only when no earlier listing has shown the answer. */
   async canListVersions(prefix: string, options?: CallOptions): Promise<boolean> {
-    if (this.hasVersionListing === null)
-      await this.fetchPage({ prefix, isRecursive: false, pageSize: 1 }, options);
-    return this.hasVersionListing === true;
+    const request = { prefix, isRecursive: false, pageSize: 1 };
+    return this.hasVersionListing ?? (await this.fetchDocument(request, {}, options)).hasVersions;
   }
 
-  private async fetchPage(
-    { prefix, isRecursive, pageSize }: ListingRequest,
+  /** In a full listing, the next page downloads while the consumer parses the current one. */
+  private async *fetchDocuments(
+    request: ListingRequest,
     options?: CallOptions,
-    pageQuery?: Query,
-  ): Promise<ListingPage> {
+  ): AsyncGenerator<ListingDocument> {
+    let pageQuery: Query | null = {};
+    let prefetchedDocument: Promise<ListingDocument> | null = null;
+    while (pageQuery) {
+      const document = await (prefetchedDocument ?? this.fetchDocument(request, pageQuery, options));
+      const nextPageQuery = parseNextPageQuery(document);
+      if (JSON.stringify(nextPageQuery) === JSON.stringify(pageQuery)) {
+        throw new VolumeError('invalidResponse', `The listing of prefix=${request.prefix} repeats a page`);
+      }
+      pageQuery = nextPageQuery;
+      if (pageQuery && request.pageSize === undefined) {
+        prefetchedDocument = deferRejection(this.fetchDocument(request, pageQuery, options));
+      }
+      yield document;
+    }
+  }
+
+  private async fetchDocument(
+    { prefix, isRecursive, pageSize }: ListingRequest,
+    pageQuery: Query,
+    options?: CallOptions,
+  ): Promise<ListingDocument> {
     const query = {
       ...pageQuery,
       prefix,
@@ -56,9 +80,12 @@ export class ObjectLister {
     };
     const versionXml = this.hasVersionListing === false ? null : await this.fetchVersionXml(query, options);
     const xml = versionXml ?? (await this.fetchXml({ ...query, 'list-type': '2' }, options));
-    const page = await parseListingPage(xml, versionXml !== null);
-    this.hasVersionListing = versionXml !== null;
-    return page;
+    const hasVersions = versionXml !== null;
+    if (getRootName(xml) !== getListingRootName(hasVersions)) {
+      throw new VolumeError('invalidResponse', `The reply for prefix=${prefix} is not a listing`);
+    }
+    this.hasVersionListing = hasVersions;
+    return { xml, hasVersions };
   }
 
   /** Null when the plain listing has to be used. */

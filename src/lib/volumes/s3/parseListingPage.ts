@@ -1,5 +1,5 @@
 import { decodePercentEscapes } from '../http/percentEncoding';
-import { findElement, getText, parseXmlInSlices, type XmlContent } from '../http/xml';
+import { getText, parseXmlInSlices, peekText, type XmlContent } from '../http/xml';
 import { VolumeError } from '../VolumeError';
 import { NULL_VERSION_ID, type ObjectRevision } from './remoteIds';
 import type { Query } from './S3Client';
@@ -17,42 +17,68 @@ export interface ListingPage {
   /** In document order: by key, and newest first. */
   entries: ObjectEntry[];
   prefixes: string[];
-  /** The parameters that request the next page, or null after the last one. */
-  nextPageQuery: Query | null;
+  isLast: boolean;
 }
+
+/** A ListObjectVersions reply or, when `hasVersions` is false, a ListObjectsV2 reply. */
+export interface ListingDocument {
+  xml: string;
+  hasVersions: boolean;
+}
+
+type KeyDecoder = (key: string) => string;
 
 const ENTRY_NAMES = ['Version', 'DeleteMarker', 'Contents'];
 
-/** Parses a ListObjectVersions reply, or a ListObjectsV2 reply when `hasVersions` is false. */
-export async function parseListingPage(xml: string, hasVersions: boolean): Promise<ListingPage> {
-  const rootName = hasVersions ? 'ListVersionsResult' : 'ListBucketResult';
-  // Some servers ignore `encoding-type=url`. The element that tells can come last.
-  const decodeKey = /<(\w+:)?EncodingType>url</.test(xml) ? decodeUrlEncodedKey : (key: string) => key;
+/** Removing these first saves a third of the parsing time. */
+const UNUSED_ELEMENTS = /<(Owner|StorageClass)>.*?<\/\1>/g;
+
+export async function parseListingPage({ xml, hasVersions }: ListingDocument): Promise<ListingPage> {
+  const decodeKey = getKeyDecoder(xml);
   const entries: ObjectEntry[] = [];
   const prefixes: string[] = [];
-  const metadata: XmlContent = [];
+  const slices = parseXmlInSlices(xml.replace(UNUSED_ELEMENTS, ''), getListingRootName(hasVersions), [
+    ...ENTRY_NAMES,
+    'CommonPrefixes',
+  ]);
 
-  for await (const slice of parseXmlInSlices(xml, rootName, [...ENTRY_NAMES, 'CommonPrefixes'])) {
-    for (const node of slice) {
-      const [name = ''] = Object.keys(node);
-      const element = findElement([node], name) ?? [];
-      if (ENTRY_NAMES.includes(name))
-        entries.push(parseEntry(name, element, decodeKey(getText(element, 'Key'))));
-      else if (name === 'CommonPrefixes') prefixes.push(decodeKey(getText(element, 'Prefix')));
-      else metadata.push(node);
+  for await (const slice of slices) {
+    for (const [name, element] of slice.flatMap((node) => Object.entries(node))) {
+      if (!Array.isArray(element)) continue;
+      if (name === 'CommonPrefixes') prefixes.push(decodeKey(getText(element, 'Prefix')));
+      if (ENTRY_NAMES.includes(name)) entries.push(parseEntry(name, element, decodeKey));
     }
   }
-  return { entries, prefixes, nextPageQuery: getNextPageQuery(metadata, decodeKey) };
+  return { entries, prefixes, isLast: !isTruncated(xml) };
+}
+
+/** The parameters that request the next page, or null after the last one. */
+export function parseNextPageQuery({ xml }: ListingDocument): Query | null {
+  if (!isTruncated(xml)) return null;
+
+  const continuationToken = peekText(xml, 'NextContinuationToken');
+  if (continuationToken !== '') return { 'continuation-token': continuationToken };
+
+  const keyMarker = peekText(xml, 'NextKeyMarker');
+  if (keyMarker === '') throw new VolumeError('invalidResponse', 'IsTruncated=true without a next marker');
+  return {
+    'key-marker': getKeyDecoder(xml)(keyMarker),
+    'version-id-marker': peekText(xml, 'NextVersionIdMarker') || undefined,
+  };
+}
+
+export function getListingRootName(hasVersions: boolean): string {
+  return hasVersions ? 'ListVersionsResult' : 'ListBucketResult';
 }
 
 export function getListedKeys({ prefixes, entries }: ListingPage): string[] {
   return [...prefixes, ...entries.map((entry) => entry.key)];
 }
 
-function parseEntry(name: string, element: XmlContent, key: string): ObjectEntry {
+function parseEntry(name: string, element: XmlContent, decodeKey: KeyDecoder): ObjectEntry {
   const modifiedAt = Date.parse(getText(element, 'LastModified'));
   return {
-    key,
+    key: decodeKey(getText(element, 'Key')),
     versionId: name === 'Contents' ? undefined : getText(element, 'VersionId') || NULL_VERSION_ID,
     etag: getText(element, 'ETag'),
     size: Number(getText(element, 'Size')),
@@ -62,21 +88,12 @@ function parseEntry(name: string, element: XmlContent, key: string): ObjectEntry
   };
 }
 
-function getNextPageQuery(metadata: XmlContent, decodeKey: (key: string) => string): Query | null {
-  if (getText(metadata, 'IsTruncated') !== 'true') return null;
-
-  const continuationToken = getText(metadata, 'NextContinuationToken');
-  if (continuationToken !== '') return { 'continuation-token': continuationToken };
-
-  const keyMarker = getText(metadata, 'NextKeyMarker');
-  if (keyMarker === '')
-    throw new VolumeError('invalidResponse', 'IsTruncated=true without a marker for the next page');
-  return {
-    'key-marker': decodeKey(keyMarker),
-    'version-id-marker': getText(metadata, 'NextVersionIdMarker') || undefined,
-  };
+function isTruncated(xml: string): boolean {
+  return peekText(xml, 'IsTruncated').trim().toLowerCase() === 'true';
 }
 
-function decodeUrlEncodedKey(key: string): string {
-  return decodePercentEscapes(key.replaceAll('+', ' '));
+/** Some servers ignore `encoding-type=url`. */
+function getKeyDecoder(xml: string): KeyDecoder {
+  const isUrlEncoded = peekText(xml, 'EncodingType') === 'url';
+  return (key) => (isUrlEncoded ? decodePercentEscapes(key.replaceAll('+', ' ')) : key);
 }

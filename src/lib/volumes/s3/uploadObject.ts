@@ -1,4 +1,4 @@
-import { collectBytes, resizeChunks, verifyChunks } from '../chunks';
+import { collectBytes, fillBuffers, verifyChunks } from '../chunks';
 import { createContentHeaders } from '../http/createContentHeaders';
 import { sendResumable } from '../http/sendResumable';
 import { VolumeError } from '../VolumeError';
@@ -25,7 +25,9 @@ export async function uploadObject(target: WriteTarget, content: FileContent): P
       `size=${content.size} exceeds ${MAX_PART_BYTE_COUNT * MAX_PART_COUNT} bytes`,
     );
   }
-  const parts = resizeChunks(chunks, partByteCount);
+  // Buffers are reused, because the garbage collector would let many sent parts accumulate.
+  const freeBuffers: Uint8Array[] = [];
+  const parts = fillBuffers(chunks, () => freeBuffers.pop() ?? new Uint8Array(partByteCount));
   const { value: firstPart = new Uint8Array() } = await parts.next();
   if (firstPart.length < partByteCount) return putObject(target, firstPart);
 
@@ -36,6 +38,7 @@ export async function uploadObject(target: WriteTarget, content: FileContent): P
       headers: createContentHeaders(key),
       async sendPart(body, partOptions) {
         const { etag } = readRevision(await client.send('PUT', key, { ...partOptions, body }));
+        freeBuffers.push(body);
         return { etag, byteCount: body.length };
       },
     });
