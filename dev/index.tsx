@@ -14,6 +14,7 @@ import { createDevApi } from './browser/createDevApi';
 import { DeviceControls } from './browser/DeviceControls';
 import { enableTouchDragging } from './browser/enableTouchDragging';
 import { FileViewer } from './browser/FileViewer';
+import { suppressClickAfterLongPress } from './browser/suppressClickAfterLongPress';
 import { FakeDevice } from './device/FakeDevice';
 import { saveSampleConnections } from './device/sampleConnections';
 import { writeSampleFiles } from './samples/writeSampleFiles';
@@ -40,6 +41,11 @@ async function prepareDevice(): Promise<void> {
   startApp();
 }
 
+function pressBackOnEscape({ key }: KeyboardEvent): void {
+  const isPreviewPanelOpen = document.querySelector('dialog[open], :popover-open') !== null;
+  if (key === 'Escape' && !isPreviewPanelOpen) device.pressBackButton();
+}
+
 function Preview(): ReactElement {
   const { processId, platform } = useStore(processStore);
   return (
@@ -52,5 +58,7 @@ function Preview(): ReactElement {
 }
 
 enableTouchDragging();
+suppressClickAfterLongPress();
+window.addEventListener('keydown', pressBackOnEscape, { capture: true });
 window.bifoldDev = createDevApi(device, prepareDevice(), startApp);
 registerRootComponent(Preview);

@@ -52,6 +52,7 @@ function AppLoader({ platform, onRetry }: AppProps & { onRetry(): void }): React
   return (
     <ServicesContext value={services}>
       <AppShell />
+      <platform.ArchiveEngineView />
     </ServicesContext>
   );
 }

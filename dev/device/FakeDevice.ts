@@ -62,6 +62,11 @@ export class FakeDevice {
 
   constructor(options: FakeDeviceOptions) {
     this.options = options;
+    // On a phone, the user changes these outside the app and then returns to it.
+    this.state.subscribe(({ hasPermission, sdCard }, previousState) => {
+      if (hasPermission !== previousState.hasPermission || sdCard !== previousState.sdCard)
+        this.returnToApp();
+    });
   }
 
   /** Ends the previous process without warning: none of its volume calls returns any more. */

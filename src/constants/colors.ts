@@ -70,6 +70,7 @@ export const ARTWORK_COLORS = {
   directoryFront: '#FFC453',
   directoryGlyph: '#9A5F00',
   foreground: '#FFFFFF',
+  scrim: 'rgba(0, 0, 0, 0.3)',
 };
 
 export const FILE_CATEGORY_COLORS = {

@@ -36,9 +36,15 @@ async function startServices(platform: DevicePlatform): Promise<AppServices> {
   return services;
 }
 
-async function recoverJobsAndPurgeTrash({ jobQueue, settings, trash }: AppServices): Promise<void> {
+async function recoverJobsAndPurgeTrash({
+  jobQueue,
+  localVolumes,
+  settings,
+  trash,
+}: AppServices): Promise<void> {
   await trash.load();
   await jobQueue.recoverInterruptedJobs();
+  for (const { id } of localVolumes.getState().localVolumes) await trash.synchronize(id);
   await trash.purgeExpired(settings.getState().trashRetentionDays);
 }
 

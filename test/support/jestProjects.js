@@ -33,6 +33,7 @@ const androidProject = {
   ...baseProject,
   displayName: 'android',
   preset: 'jest-expo/android',
+  transform: { '\\.mjs$': '@swc/jest' },
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/setUpLibraryMocks.js'],
   transformIgnorePatterns: [

@@ -6,3 +6,5 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// jest-expo's module lacks the Android-only call that the app uses.
+jest.mock('expo-haptics');

@@ -35,7 +35,7 @@ export function JobDetailsSheet({ jobId }: OverlayProps['jobDetails']): ReactEle
   if (!job) return null;
 
   const buttons = getJobButtons(services, job).map((button) => (
-    <PillButton key={button.label} variant="text" {...button} />
+    <PillButton key={button.label} variant="tonal" {...button} />
   ));
   return (
     <BottomSheet
@@ -50,8 +50,13 @@ export function JobDetailsSheet({ jobId }: OverlayProps['jobDetails']): ReactEle
       }
       footer={
         <>
+          <PillButton
+            variant="text"
+            label="Close"
+            onPress={services.overlays.closeOverlay}
+            style={styles.closeButton}
+          />
           {buttons}
-          <PillButton variant="tonal" label="Close" onPress={services.overlays.closeOverlay} />
         </>
       }
     >
@@ -112,6 +117,7 @@ function JobSummary({ job }: { job: TransferJob }): ReactElement {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: 0, paddingVertical: 0 },
+  closeButton: { marginRight: 'auto' },
   outcomes: { flexShrink: 1 },
   summary: { gap: 12, paddingHorizontal: 16, paddingTop: 8 },
 });

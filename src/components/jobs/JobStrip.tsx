@@ -19,7 +19,7 @@ const MIN_WINDOW_HEIGHT_FOR_TWO_ROWS = 760;
 export function JobStrip(): ReactElement | null {
   const jobs = useJobs();
   const maxRowCount = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_TWO_ROWS ? 2 : 1;
-  const latestFinishedJob = findLatestFinishedJob(jobs);
+  const latestFinishedJob = findLatestFinishedJob(jobs.filter((job) => !isJobActive(job)));
   const resultDeadline = latestFinishedJob ? getResultDeadline(latestFinishedJob) : 0;
   const now = useCurrentTime(TICK_INTERVAL_MS, resultDeadline);
 
@@ -48,7 +48,7 @@ function getResultDeadline(job: TransferJob): number {
   if (finishedAt === null || state === 'undone') return 0;
   const isNotable = state === 'failed' || outcomes.length > 0;
   const duration = isNotable ? NOTABLE_RESULT_DURATION_MS : PLAIN_RESULT_DURATION_MS;
-  return job.isUndoing ? Infinity : finishedAt + Math.max(duration, getRemainingUndoMs(job, finishedAt));
+  return finishedAt + Math.max(duration, getRemainingUndoMs(job, finishedAt));
 }
 
 const styles = StyleSheet.create({

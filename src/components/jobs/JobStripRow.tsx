@@ -47,7 +47,7 @@ export function JobStripRow({ job }: { job: TransferJob }): ReactElement {
           <AppText variant="control" numberOfLines={1} ellipsizeMode="middle">
             {headline}
           </AppText>
-          <AppText variant="detail" numberOfLines={1}>
+          <AppText variant="note" numberOfLines={1}>
             {status}
           </AppText>
         </View>

@@ -5,6 +5,7 @@ import { ItemIcon } from '@/components/files/ItemIcon';
 import { VersionTag } from '@/components/files/VersionTag';
 import { AppText } from '@/components/ui/AppText';
 import { CheckIndicator } from '@/components/ui/CheckIndicator';
+import { ARTWORK_COLORS } from '@/constants/colors';
 import { RADII } from '@/constants/layout';
 import { useColors } from '@/hooks/useColors';
 import { useIsItemSelected } from '@/hooks/usePane';
@@ -31,8 +32,8 @@ export const ItemTile = memo(function ItemTile(itemProps: PaneItemProps): ReactE
           <VersionTag item={item} />
         </View>
         {isSelecting && (
-          <View style={[styles.check, { backgroundColor: colors.surface }]}>
-            <CheckIndicator isChecked={isSelected} />
+          <View style={[styles.check, { backgroundColor: ARTWORK_COLORS.scrim }]}>
+            <CheckIndicator isChecked={isSelected} isOverPicture />
           </View>
         )}
       </View>
@@ -47,6 +48,6 @@ const styles = StyleSheet.create({
   tile: { gap: 4, padding: 4, borderRadius: RADII.field },
   picture: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.tag },
   tag: { position: 'absolute', left: 4, bottom: 4 },
-  check: { position: 'absolute', top: 6, right: 6, padding: 1, borderRadius: 7 },
+  check: { position: 'absolute', top: 6, right: 6, borderRadius: 6 },
   name: { textAlign: 'center' },
 });

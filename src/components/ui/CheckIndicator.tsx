@@ -1,14 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ARTWORK_COLORS } from '@/constants/colors';
 import { useColors } from '@/hooks/useColors';
 
 import { Icon } from './Icon';
 
 /** The square of a check box. The row around it is the control. */
-export function CheckIndicator({ isChecked }: { isChecked: boolean }): ReactElement {
+export function CheckIndicator({
+  isChecked,
+  isOverPicture = false,
+}: {
+  isChecked: boolean;
+  isOverPicture?: boolean;
+}): ReactElement {
   const colors = useColors();
-  if (!isChecked) return <View style={[styles.box, styles.unchecked, { borderColor: colors.outline }]} />;
+  const borderColor = isOverPicture ? ARTWORK_COLORS.foreground : colors.outline;
+  if (!isChecked) return <View style={[styles.box, styles.unchecked, { borderColor }]} />;
   return (
     <View style={[styles.box, { backgroundColor: colors.primary }]}>
       <Icon name="check" size={18} color="onPrimary" />

@@ -5,6 +5,7 @@ import { Divider, Menu, TouchableRipple } from 'react-native-paper';
 import type { ColorRole } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, RADII } from '@/constants/layout';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useColors } from '@/hooks/useColors';
 
 import type { Action } from './Action';
 import { AppText } from './AppText';
@@ -25,6 +26,7 @@ interface MenuButtonProps {
 }
 
 export function MenuButton({ icon, label, color, getSections }: MenuButtonProps): ReactElement {
+  const colors = useColors();
   const [sections, setSections] = useState<MenuAction[][] | null>(null);
   const closeMenu = () => setSections(null);
   // Paper's own Back handler closes the menu but does not consume the press.
@@ -46,11 +48,13 @@ export function MenuButton({ icon, label, color, getSections }: MenuButtonProps)
             statusBarHeight={0}
             anchor={<View style={styles.anchor} />}
             onDismiss={closeMenu}
-            contentStyle={styles.menu}
+            contentStyle={[styles.menu, { backgroundColor: colors.floatingSurface }]}
           >
             {sections.map((section, sectionIndex) => (
               <Fragment key={sectionIndex}>
-                {sectionIndex > 0 && <Divider bold style={styles.divider} />}
+                {sectionIndex > 0 && (
+                  <Divider bold style={[styles.divider, { backgroundColor: colors.surfaceDisabled }]} />
+                )}
                 {section.map((action, actionIndex) => (
                   <MenuRow key={actionIndex} action={action} onClose={closeMenu} />
                 ))}

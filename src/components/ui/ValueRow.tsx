@@ -25,5 +25,5 @@ export function ValueRow({ label, value, children }: ValueRowProps): ReactElemen
 
 const styles = StyleSheet.create({
   row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 16, paddingHorizontal: 16 },
-  value: { flex: 1, paddingVertical: 8, textAlign: 'right' },
+  value: { flex: 1, minWidth: 0, paddingVertical: 8, textAlign: 'right' },
 });

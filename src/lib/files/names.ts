@@ -43,7 +43,7 @@ export function findNameViolation(name: string, rules: NameRules): NameViolation
   if (name === '.' || name === '..') return 'reserved';
   if (name.search(getIllegalCharacterPattern(rules)) !== -1) return 'illegalCharacter';
   if (rules.hasFatRestrictions && ILLEGAL_FAT_ENDING.test(name)) return 'illegalEnding';
-  if (countUtf8Bytes(name) > MAX_NAME_BYTE_COUNT) return 'tooLong';
+  if (exceedsByteLimit(name)) return 'tooLong';
   return null;
 }
 
@@ -75,13 +75,14 @@ function getIllegalCharacterPattern(rules: NameRules): RegExp {
   return rules.hasFatRestrictions ? ILLEGAL_FAT_CHARACTERS : ILLEGAL_CHARACTERS;
 }
 
-function countUtf8Bytes(text: string): number {
-  return textEncoder.encode(text).length;
+/** A UTF-16 code unit takes at most three bytes, so most names need no encoding. */
+function exceedsByteLimit(name: string): boolean {
+  return name.length * 3 > MAX_NAME_BYTE_COUNT && textEncoder.encode(name).length > MAX_NAME_BYTE_COUNT;
 }
 
 /** Drops code points from the end of `stem` until `stem + suffix` fits `MAX_NAME_BYTE_COUNT`. */
 function joinWithinByteLimit(stem: string, suffix: string): string {
   const codePoints = Array.from(stem).slice(0, MAX_NAME_BYTE_COUNT);
-  while (countUtf8Bytes(codePoints.join('') + suffix) > MAX_NAME_BYTE_COUNT) codePoints.pop();
+  while (exceedsByteLimit(codePoints.join('') + suffix)) codePoints.pop();
   return codePoints.join('') + suffix;
 }

@@ -1,5 +1,7 @@
 import prettyBytes from 'pretty-bytes';
 
+const GIGABYTE = 1e9;
+
 const integerFormat = new Intl.NumberFormat('en-US');
 
 export function formatInteger(value: number): string {
@@ -11,9 +13,11 @@ export function formatCount(count: number, singularNoun: string, pluralNoun = `$
   return `${formatInteger(count)} ${count === 1 ? singularNoun : pluralNoun}`;
 }
 
-/** In decimal units, as Android's own storage settings show them. */
+/** `4.2 MB`, `86 KB`, `41.6 GB`. In decimal units, as Android's own storage settings show them. */
 export function formatByteSize(byteCount: number): string {
-  return prettyBytes(Math.round(byteCount)).toUpperCase();
+  const [value, unit] = prettyBytes(Math.round(byteCount)).toUpperCase().split(' ');
+  const fractionDigitCount = Number(value) < 10 || byteCount >= GIGABYTE ? 1 : 0;
+  return `${Number(Number(value).toFixed(fractionDigitCount))} ${unit}`;
 }
 
 /** `1.3 of 2.1 GB`, or `300 MB of 2.1 GB` when the units differ. */

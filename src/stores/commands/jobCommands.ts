@@ -1,4 +1,4 @@
-import { getItemKey } from '@/lib/files/FileItem';
+import { listPathsFromRoot } from '@/lib/files/paths';
 import type { JobRequest, JobSecrets } from '@/lib/jobs/JobRequest';
 import type { TransferJob } from '@/lib/jobs/TransferJob';
 import { describeJobTitle } from '@/lib/text/jobText';
@@ -29,8 +29,10 @@ export function requestDelete(services: AppServices, selection: ItemSelection): 
 
 /** Offers a permanent delete of the items that a job could not move to the trash. */
 export function requestPermanentDelete({ overlays }: AppServices, job: TransferJob): void {
-  const failedKeys = new Set(job.outcomes.filter(({ kind }) => kind === 'failed').map(getItemKey));
-  const failedItems = job.sources.filter((source) => failedKeys.has(getItemKey(source)));
+  const failedPaths = new Set(
+    job.outcomes.filter(({ kind }) => kind === 'failed').flatMap(({ path }) => listPathsFromRoot(path)),
+  );
+  const failedItems = job.sources.filter((source) => failedPaths.has(source.path));
   const [firstItem, ...otherItems] = failedItems.length > 0 ? failedItems : job.sources;
   if (!firstItem) return;
 
@@ -57,7 +59,7 @@ export function retryJob({ jobQueue, overlays }: AppServices, { id, request, err
 export function undoJob({ jobQueue, messages, overlays }: AppServices, jobId: string): void {
   function reportResult(): void {
     const job = jobQueue.getJobs().find(({ id }) => id === jobId);
-    if (job?.outcomes.some(({ kind }) => kind === 'kept' || kind === 'failed')) {
+    if (job?.error || job?.outcomes.some(({ kind }) => kind === 'kept' || kind === 'failed')) {
       overlays.openOverlay({ kind: 'jobDetails', jobId });
     } else if (job?.state === 'undone') {
       messages.showMessage(describeJobTitle(job));
