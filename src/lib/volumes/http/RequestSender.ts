@@ -1,4 +1,4 @@
-import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import { Axios, type AxiosRequestConfig } from 'axios';
 
 import type { HttpHeaders, HttpRequest, RawResponse, ResponseHead } from './HttpMessage';
 import type { HttpTransport } from './HttpTransport';
@@ -14,7 +14,7 @@ type ObservedRequestInit = RequestInit & { onResponse: (response: Response) => v
 
 /** Performs one request attempt: buffered through axios, or streamed by the transport's file tasks. */
 export class RequestSender {
-  private readonly axiosInstance: AxiosInstance;
+  private readonly axiosInstance: Axios;
 
   constructor(private readonly transport: HttpTransport) {
     this.axiosInstance = createAxiosInstance(transport);
@@ -96,7 +96,7 @@ function getServerCopyTimeoutMs({ serverCopyByteCount = 0 }: HttpRequest): numbe
   return serverCopyByteCount / MIN_SERVER_COPY_BYTES_PER_MS;
 }
 
-function createAxiosInstance(transport: HttpTransport): AxiosInstance {
+function createAxiosInstance(transport: HttpTransport): Axios {
   // axios drops `withCredentials` on the phone, and OkHttp would follow a redirected PUT with a GET.
   async function fetchWithoutCookies(url: string, init: ObservedRequestInit): Promise<Response> {
     const { method, headers, body, signal, onResponse } = init;
@@ -119,11 +119,12 @@ function createAxiosInstance(transport: HttpTransport): AxiosInstance {
     Response: null,
   } as unknown as AxiosRequestConfig['env'];
 
-  return axios.create({
+  // Unlike `axios.create`, this has none of axios's defaults: its request transform would send the whole backing
+  // buffer of a subarray, and merging its headers would add half to the cost of each request.
+  return new Axios({
     adapter: 'fetch',
     env,
     responseType: 'arraybuffer',
-    // The default transform sends the whole backing buffer of a subarray.
     transformRequest: [],
     transformResponse: [],
     validateStatus: null,
