@@ -1,9 +1,17 @@
 import { expect, test as baseTest } from '@playwright/test';
 
+import { startApache } from '../../servers/support/startApache';
+import { startMinio } from '../../servers/support/startMinio';
+import type { TestServer } from '../../servers/support/TestServer';
 import { PreviewApp } from './PreviewApp';
 
+async function runWithServer(server: TestServer, runTest: (server: TestServer) => Promise<void>) {
+  await runTest(server);
+  await server.stop();
+}
+
 /** `app` is a freshly loaded preview. A test fails when the page logs an error. */
-export const test = baseTest.extend<{ app: PreviewApp }>({
+export const test = baseTest.extend<{ app: PreviewApp; apache: TestServer; minio: TestServer }>({
   app: async ({ page }, runTest) => {
     const errorMessages: string[] = [];
     page.on('pageerror', (error) => errorMessages.push(error.stack));
@@ -19,6 +27,8 @@ export const test = baseTest.extend<{ app: PreviewApp }>({
 
     expect(errorMessages).toEqual([]);
   },
+  apache: async ({}, runTest) => runWithServer(await startApache(), runTest),
+  minio: async ({}, runTest) => runWithServer(await startMinio({ isVersioned: true }), runTest),
 });
 
 export { expect };

@@ -1,0 +1,24 @@
+import { createItem } from '../../../test/support/createItem';
+import { findNewNameError } from './findNewNameError';
+
+const CONTEXT = {
+  directoryPath: '/',
+  rules: { isCaseSensitive: false, hasFatRestrictions: true },
+  otherItems: [createItem('Café')],
+};
+
+describe('findNewNameError', () => {
+  it.each([
+    ['', 'Enter a name'],
+    ['..', 'This name is reserved'],
+    ['.Trash', 'This name is reserved'],
+    ['a.bifold-tmp', 'This name is reserved'],
+    ['a:b', 'A name can’t contain \\ / : * ? " < > |'],
+    ['a.', 'A name can’t end with a dot or a space'],
+    ['é'.repeat(128), 'This name is too long'],
+    ['CAFE\u0301', 'That name is already taken'],
+    ['Trip #2 [draft] 🎉', null],
+  ])('answers name %# with its message', (name, expectedMessage) => {
+    expect(findNewNameError(name, CONTEXT)).toBe(expectedMessage);
+  });
+});
