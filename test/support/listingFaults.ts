@@ -1,5 +1,8 @@
-import { VolumeError, type VolumeErrorCode } from '@/lib/volumes/VolumeError';
+import type { VolumeErrorCode } from '@/lib/volumes/VolumeError';
 import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
+
+import { waitForever } from './jobs';
+import { createInjectedError } from './providerFaults';
 
 /** Awaits `beforeListing` whenever `provider` lists `directoryPath`. Its rejection fails that listing. */
 export function interceptListing(
@@ -15,12 +18,10 @@ export function interceptListing(
 }
 
 export function failListing(provider: VolumeProvider, directoryPath: string, code: VolumeErrorCode) {
-  interceptListing(provider, directoryPath, () => {
-    throw new VolumeError(code, `Injected failure for path=${directoryPath}`);
-  });
+  interceptListing(provider, directoryPath, () => Promise.reject(createInjectedError(code)));
 }
 
 /** The listing of `directoryPath` never settles. */
 export function blockListing(provider: VolumeProvider, directoryPath: string) {
-  interceptListing(provider, directoryPath, () => new Promise(() => {}));
+  interceptListing(provider, directoryPath, waitForever);
 }
