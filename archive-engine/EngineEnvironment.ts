@@ -1,5 +1,3 @@
-import type { Base64Codec } from '@/lib/archives/ArchiveEngineHost';
-
 /** The part of `FileSystemSyncAccessHandle` that a spool uses. Both methods return the count of bytes moved. */
 export interface SpoolFile {
   read(target: Uint8Array, options: { at: number }): number;
@@ -7,7 +5,7 @@ export interface SpoolFile {
 }
 
 /** What a session needs from the worker that runs it. */
-export interface EngineEnvironment extends Base64Codec {
+export interface EngineEnvironment {
   /** An empty file that is deleted when the session ends. */
   createSpoolFile(): Promise<SpoolFile>;
   loadSevenZipWasm(): ArrayBuffer;

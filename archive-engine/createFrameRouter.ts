@@ -1,29 +1,39 @@
-import { decodeFrame, encodeFrame } from '@/lib/archives/protocol/frames';
+import type { Base64Codec } from '@/lib/archives/ArchiveEngineHost';
+import { decodeFrame, encodeFrame, type Frame, type Payload } from '@/lib/archives/protocol/frames';
 
 export interface SessionWorker {
-  post(payload: string): void;
+  post(payload: Payload): void;
   /** Resolves when the session's spool files are deleted. */
   terminate(): Promise<void>;
 }
 
 export interface SessionWorkerOptions {
   sessionId: string;
-  onPayload(payload: string): void;
+  onPayload(payload: Payload): void;
   onError(message: string): void;
 }
 
-/** The page's whole job: returns the function that routes each of the app's messages to its session's worker. */
-export function createFrameRouter(
-  postToApp: (message: string) => void,
-  startWorker: (options: SessionWorkerOptions) => SessionWorker,
-): (message: string) => void {
+export interface FrameRouterOptions {
+  codec: Base64Codec;
+  postToApp(message: string): void;
+  startWorker(options: SessionWorkerOptions): SessionWorker;
+}
+
+export interface FrameRouter {
+  routeMessage(message: string): void;
+  reportReady(): void;
+}
+
+/** Connects the app to each session's worker. Base64 is converted here, in parallel with the workers' codecs. */
+export function createFrameRouter({ codec, postToApp, startWorker }: FrameRouterOptions): FrameRouter {
   const workers = new Map<string, SessionWorker>();
+  const sendFrame = (frame: Frame): void => postToApp(encodeFrame(frame, codec));
 
   function openSession(sessionId: string): void {
     const worker = startWorker({
       sessionId,
-      onPayload: (payload) => postToApp(encodeFrame('rpc', sessionId, payload)),
-      onError: (message) => postToApp(encodeFrame('failed', sessionId, message)),
+      onPayload: (payload) => sendFrame({ kind: 'rpc', sessionId, ...payload }),
+      onError: (text) => sendFrame({ kind: 'failed', sessionId, text }),
     });
     workers.set(sessionId, worker);
   }
@@ -34,14 +44,17 @@ export function createFrameRouter(
     try {
       await worker?.terminate();
     } finally {
-      postToApp(encodeFrame('closed', sessionId));
+      sendFrame({ kind: 'closed', sessionId });
     }
   }
 
-  return function routeMessage(message) {
-    const { kind, sessionId, payload } = decodeFrame(message);
-    if (kind === 'rpc') workers.get(sessionId)?.post(payload);
-    else if (kind === 'open') openSession(sessionId);
-    else if (kind === 'close') void closeSession(sessionId);
+  return {
+    routeMessage(message) {
+      const { kind, sessionId, ...payload } = decodeFrame(message, codec);
+      if (kind === 'rpc') workers.get(sessionId)?.post(payload);
+      else if (kind === 'open') openSession(sessionId);
+      else if (kind === 'close') void closeSession(sessionId);
+    },
+    reportReady: () => sendFrame({ kind: 'ready' }),
   };
 }

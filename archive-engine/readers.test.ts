@@ -3,27 +3,13 @@ import { Buffer } from 'node:buffer';
 import { collectBytes } from '@/lib/volumes/chunks';
 
 import {
-  ARCHIVE_FORMATS,
-  type ArchiveFactory,
-  compressWithSevenZip,
+  ALL_FORMATS,
   corruptByte,
-  create7z,
   createRandomBytes,
-  createTar,
-  ENCRYPTED_FORMATS,
   FIXTURE_DATE,
   FIXTURE_PASSWORD,
 } from '../test/fakes/archives/archiveFixtures';
 import { createArchiveHarness, readArchive } from '../test/fakes/archives/archiveHarness';
-
-const ALL_FORMATS: [string, ArchiveFactory][] = [
-  ...ARCHIVE_FORMATS,
-  ...ENCRYPTED_FORMATS,
-  ['deflate64.zip', (entries) => create7z(entries, ['-tzip', '-mm=Deflate64'])],
-  ['bzip2.zip', (entries) => create7z(entries, ['-tzip', '-mm=BZip2'])],
-  ['a.tar.xz', async (entries) => compressWithSevenZip(await createTar(entries), 'xz')],
-  ['a.tar.bz2', async (entries) => compressWithSevenZip(await createTar(entries), 'bzip2')],
-];
 
 /** Spans several source blocks and batches. */
 const LARGE_CONTENT = createRandomBytes(1_200_000);

@@ -33,7 +33,7 @@ export function serveSession(port: SessionPort, environment: EngineEnvironment):
     async openArchive(request) {
       const source: ByteSource = {
         size: request.size,
-        readRange: async (range) => environment.decodeBase64(await app.readArchiveRange(range)),
+        readRange: async (range) => (await app.readArchiveRange(range)).bytes,
       };
       const context = createReaderContext(request, environment, app.reportDecodedBytes.asEvent);
       reader = await openArchiveReader(source, context);
@@ -41,7 +41,7 @@ export function serveSession(port: SessionPort, environment: EngineEnvironment):
     },
     openStream(request) {
       lastStreamId += 1;
-      streams.set(lastStreamId, packBatches(readStreamItems(request), environment));
+      streams.set(lastStreamId, packBatches(readStreamItems(request)));
       return lastStreamId;
     },
     async pullBatch(streamId) {
@@ -58,7 +58,7 @@ export function serveSession(port: SessionPort, environment: EngineEnvironment):
 
   async function* readStreamItems(request: StreamRequest): AsyncGenerator<StreamItem> {
     if (request.kind === 'writeZip') {
-      const entries = decodeEntries(unpackBatches(app.pullZipInput, environment));
+      const entries = decodeEntries(unpackBatches(app.pullZipInput));
       yield* encodeChunks(writeZip(entries, request.summary));
     } else if (!reader) {
       throw new Error(`Stream kind=${request.kind} was opened before openArchive`);

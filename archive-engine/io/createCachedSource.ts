@@ -39,7 +39,8 @@ export function createCachedSource(source: ByteSource): ByteSource {
         const blockStart = index * BLOCK_BYTE_COUNT;
         chunks.push((await block).subarray(Math.max(0, start - blockStart), end - blockStart));
       }
-      return concatenateChunks(chunks);
+      const [onlyChunk] = chunks;
+      return onlyChunk && chunks.length === 1 ? onlyChunk : concatenateChunks(chunks);
     },
   };
 }

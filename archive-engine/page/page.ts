@@ -1,7 +1,7 @@
-import { encodeFrame } from '@/lib/archives/protocol/frames';
-
 import { createFrameRouter, type SessionWorker, type SessionWorkerOptions } from '../createFrameRouter';
+import { postPayload } from './postPayload';
 import { deleteAbandonedSpools, deleteSessionSpools } from './spoolStorage';
+import { WEB_BASE64_CODEC } from './webBase64Codec';
 
 /** The bundle of `worker.ts`, defined by the build script. */
 declare const WORKER_SOURCE: string;
@@ -13,10 +13,10 @@ const workerUrl = URL.createObjectURL(new Blob([WORKER_SOURCE], { type: 'text/ja
 
 function startWorker({ sessionId, onPayload, onError }: SessionWorkerOptions): SessionWorker {
   const worker = new Worker(workerUrl, { name: sessionId });
-  worker.addEventListener('message', (event: MessageEvent<string>) => onPayload(event.data));
+  worker.addEventListener('message', (event) => onPayload(event.data));
   worker.addEventListener('error', (event) => onError(event.message));
   return {
-    post: (payload) => worker.postMessage(payload),
+    post: (payload) => postPayload(worker, payload),
     terminate() {
       worker.terminate();
       return deleteSessionSpools(sessionId);
@@ -24,10 +24,13 @@ function startWorker({ sessionId, onPayload, onError }: SessionWorkerOptions): S
   };
 }
 
-const postToApp = (message: string): void => ReactNativeWebView.postMessage(message);
-const routeMessage = createFrameRouter(postToApp, startWorker);
+const { routeMessage, reportReady } = createFrameRouter({
+  codec: WEB_BASE64_CODEC,
+  postToApp: (message) => ReactNativeWebView.postMessage(message),
+  startWorker,
+});
 
 // On Android, react-native-webview dispatches the event on `document`, and it does not bubble.
 document.addEventListener('message', (event) => routeMessage((event as MessageEvent<string>).data));
 
-void deleteAbandonedSpools().finally(() => postToApp(encodeFrame('ready')));
+void deleteAbandonedSpools().finally(reportReady);

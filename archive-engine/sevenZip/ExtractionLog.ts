@@ -4,6 +4,7 @@ import type { ByteRange } from '@/lib/volumes/VolumeProvider';
 
 const ENTRY_PREFIX = '- ';
 const ERROR_PREFIX = 'ERROR: ';
+const ERROR_EXIT_CODE = 2;
 
 const ERROR_CODES: [pattern: RegExp, code: ArchiveErrorCode][] = [
   [/wrong password/i, 'wrongPassword'],
@@ -20,18 +21,26 @@ export class ExtractionLog {
   outputByteCount = 0;
   error: ArchiveError | null = null;
   private currentIndex = -1;
+  private expectedExitCode = 0;
 
   constructor(private readonly entries: ArchiveEntry[]) {}
 
   addLine(line: string): void {
     if (this.error) return;
-    if (line.startsWith(ERROR_PREFIX)) this.error = parseErrorLine(line);
+    if (line.startsWith(ERROR_PREFIX)) this.addError(line);
     else if (line.startsWith(ENTRY_PREFIX)) this.startEntry(line.slice(ENTRY_PREFIX.length));
   }
 
-  /** Call when 7-Zip has exited successfully. */
-  verifyRemainingEntries(): void {
-    if (!this.error) this.verifyEntriesBefore(this.entries.length);
+  finish(exitCode: number | null): void {
+    if (this.error) return;
+    if (exitCode === this.expectedExitCode) this.verifyEntriesBefore(this.entries.length);
+    else this.error = new ArchiveError('damagedArchive', `7-Zip failed with exitCode=${exitCode}`);
+  }
+
+  /** A RAR 5 link has its target in the header, and 7-Zip reports its lack of content as an error. */
+  private addError(line: string): void {
+    if (this.entries[this.currentIndex]?.linkTarget === undefined) this.error = parseErrorLine(line);
+    else this.expectedExitCode = ERROR_EXIT_CODE;
   }
 
   /** 7-Zip does not log some entries that have no content, and adds a slash to a directory's name. */

@@ -1,4 +1,5 @@
 import type { ArchiveEntry, EntryType } from '@/lib/archives/ArchiveEntry';
+import { ArchiveError } from '@/lib/archives/ArchiveError';
 import { assertEntryCount } from '@/lib/archives/archiveLimits';
 
 import { UNNAMED_ENTRY_NAME } from './runSevenZip';
@@ -44,6 +45,9 @@ export class ListingParser {
 }
 
 function toListedEntry(fields: Fields, index: number): ListedEntry {
+  if (fields['Split Before'] === '+' || fields['Split After'] === '+') {
+    throw new ArchiveError('splitArchive', `Entry name=${fields.Path} continues in another volume`);
+  }
   const modifiedAt = Date.parse(fields.Modified?.replace(' ', 'T') ?? '');
   return {
     entry: {

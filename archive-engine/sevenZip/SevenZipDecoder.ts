@@ -76,8 +76,7 @@ export class SevenZipDecoder {
     try {
       const command = [...EXTRACT_COMMAND, `-p${this.context.password ?? ''}`];
       const result = await this.runCommand(command, { onOutput, onLogLine: (line) => log.addLine(line) });
-      if (result.hasSucceeded) log.verifyRemainingEntries();
-      else log.error ??= new ArchiveError('damagedArchive', '7-Zip failed without an error line');
+      log.finish(result.exitCode);
     } catch (error) {
       if (!(error instanceof RunInterruption)) throw error;
     }

@@ -1,6 +1,7 @@
+import { buf as computeCrc32 } from 'crc-32';
+
 import { MAX_SEVEN_ZIP_ARCHIVE_BYTE_COUNT, MEBIBYTE } from '@/lib/archives/archiveLimits';
 import { collectBytes } from '@/lib/volumes/chunks';
-import { buf as computeCrc32 } from 'crc-32';
 
 import { compressWithSevenZip, corruptText, create7z } from '../../test/fakes/archives/archiveFixtures';
 import { createArchiveHarness, readArchive } from '../../test/fakes/archives/archiveHarness';
@@ -8,7 +9,7 @@ import { createArchiveHarness, readArchive } from '../../test/fakes/archives/arc
 afterEach(() => jest.restoreAllMocks());
 
 /** A RAR 4 archive with one stored file. No library here can write the format. */
-function createRar(name: string, text: string) {
+function createRar(name: string, text: string, fileFlags = 0) {
   function createBlock(type: number, flags: number, body: Buffer) {
     const block = Buffer.concat([Buffer.alloc(7), body]);
     block.writeUInt8(type, 2);
@@ -25,7 +26,7 @@ function createRar(name: string, text: string) {
   return Buffer.concat([
     Buffer.from('Rar!\x1a\x07\x00'),
     createBlock(0x73, 0, Buffer.alloc(6)),
-    createBlock(0x74, 0x8000, Buffer.concat([fileFields, Buffer.from(name)])),
+    createBlock(0x74, 0x8000 | fileFlags, Buffer.concat([fileFields, Buffer.from(name)])),
     Buffer.from(text),
   ]);
 }
@@ -35,6 +36,14 @@ describe('the 7-Zip reader', () => {
     expect(await readArchive('a.rar', createRar('a.txt', 'text'))).toMatchObject([
       { name: 'a.txt', text: 'text' },
     ]);
+  });
+
+  it('names one volume of a split RAR archive as such', async () => {
+    const splitAfterFlag = 0x02;
+
+    const reading = readArchive('a.part1.rar', createRar('a.txt', 'text', splitAfterFlag));
+
+    await expect(reading).rejects.toMatchObject({ code: 'splitArchive' });
   });
 
   it.each(['ERROR: Wrong password', '- a', 'Size = 1', ' a ', 'a\n\nPath = b', '*'])(

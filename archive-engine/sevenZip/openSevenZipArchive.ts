@@ -68,12 +68,12 @@ async function listArchive(runCommand: CommandRunner, password: string | undefin
   }
 
   const plainListing = await runListing([]);
-  if (plainListing.hasSucceeded) return plainListing.parser.listedEntries;
+  if (plainListing.exitCode === 0) return plainListing.parser.listedEntries;
   if (!plainListing.hasPrompted) throw new ArchiveError('damagedArchive', '7-Zip cannot list the archive');
   if (password === undefined) throw new ArchiveError('passwordRequired', 'The header is encrypted');
 
   const decryptedListing = await runListing([`-p${password}`]);
-  if (decryptedListing.hasSucceeded) return decryptedListing.parser.listedEntries;
+  if (decryptedListing.exitCode === 0) return decryptedListing.parser.listedEntries;
   throw new ArchiveError('wrongPassword', '7-Zip cannot decrypt the header');
 }
 

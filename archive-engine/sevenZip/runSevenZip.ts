@@ -14,7 +14,8 @@ export interface SevenZipRun {
 }
 
 export interface SevenZipResult {
-  hasSucceeded: boolean;
+  /** Null when 7-Zip threw an exception. */
+  exitCode: number | null;
   /** 7-Zip tried to read a password from standard input. */
   hasPrompted: boolean;
 }
@@ -78,12 +79,12 @@ export async function runSevenZip(run: SevenZipRun): Promise<SevenZipResult> {
 
   try {
     // The library's types omit the return value.
-    const exitCode: unknown = callMain([...commandArguments, ARCHIVE_PATH]);
-    return { hasSucceeded: exitCode === 0, hasPrompted };
+    const exitCode = Number(callMain([...commandArguments, ARCHIVE_PATH]));
+    return { exitCode, hasPrompted };
   } catch (error) {
     // This build cannot catch C++ exceptions: each one arrives here as its address.
     if (typeof error !== 'number') throw error;
-    return { hasSucceeded: false, hasPrompted };
+    return { exitCode: null, hasPrompted };
   }
 }
 

@@ -5,6 +5,7 @@ import { type ArchiveEntry, computeTotals, type EntryType } from '@/lib/archives
 import { ArchiveError, DamagedEntryError } from '@/lib/archives/ArchiveError';
 import { MEBIBYTE } from '@/lib/archives/archiveLimits';
 import { readPrefix } from '@/lib/archives/readPrefix';
+import { readSmallEntriesAhead } from '@/lib/archives/readSmallEntriesAhead';
 
 import { type ArchiveReader, getByEntryIndex, type ReaderContext } from '../ArchiveReader';
 import { type ByteSource, readChunks } from '../io/ByteSource';
@@ -17,6 +18,9 @@ import { translateZipError } from './translateZipError';
 
 /** Store, Deflate and Deflate64. */
 const ZIP_JS_METHODS = [0, 8, 9];
+
+/** Both libraries wait for several turns of the event loop in each entry, so small ones overlap. */
+const DECODE_AHEAD_ENTRY_COUNT = 32;
 
 const PASSWORD_CHECK_BYTE_COUNT = MEBIBYTE;
 
@@ -38,8 +42,10 @@ export async function openZipReader(source: ByteSource, context: ReaderContext):
     listEntries: () => entries,
     async *readEntries() {
       const decodeEntry = (await loadJsZipDecoder(source, zipEntries)) ?? decodeWithZipJs;
-      for (const entry of entries)
-        yield { entry, chunks: decodeEntry(getByEntryIndex(zipEntries, entry.index)) };
+      yield* readSmallEntriesAhead(entries, DECODE_AHEAD_ENTRY_COUNT, (entry) => ({
+        entry,
+        chunks: decodeEntry(getByEntryIndex(zipEntries, entry.index)),
+      }));
     },
     async *readEntry(index, range) {
       const zipEntry = getByEntryIndex(zipEntries, index);

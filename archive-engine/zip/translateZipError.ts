@@ -12,7 +12,6 @@ import { CodedError } from '@/lib/errors/CodedError';
 
 const UNSUPPORTED_MESSAGES = [
   ERR_ENCRYPTED_CENTRAL_DIRECTORY,
-  ERR_SPLIT_ZIP_FILE,
   ERR_UNSUPPORTED_COMPRESSION,
   ERR_UNSUPPORTED_ENCRYPTION,
 ];
@@ -21,6 +20,7 @@ const UNSUPPORTED_MESSAGES = [
 export function translateZipError(error: unknown, zipEntry?: Entry): CodedError {
   if (error instanceof CodedError) return error;
   const message = error instanceof Error ? error.message : String(error);
+  if (message === ERR_SPLIT_ZIP_FILE) return new ArchiveError('splitArchive', message);
   if (UNSUPPORTED_MESSAGES.includes(message)) return new ArchiveError('unsupportedArchive', message);
   if (!zipEntry) return new ArchiveError('damagedArchive', message);
 

@@ -5,6 +5,7 @@ export type ArchiveErrorCode =
   | 'passwordRequired'
   | 'damagedArchive'
   | 'unsupportedArchive'
+  | 'splitArchive'
   | 'tooManyEntries'
   | 'archiveTooLarge'
   | 'dictionaryTooLarge'

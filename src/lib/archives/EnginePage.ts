@@ -2,17 +2,17 @@ import { createId } from '@/lib/storage/createId';
 
 import type { ArchiveEngineHost, EngineChannel } from './ArchiveEngineHost';
 import { ArchiveError } from './ArchiveError';
-import { decodeFrame, encodeFrame } from './protocol/frames';
+import { decodeFrame, encodeFrame, type Frame, type Payload } from './protocol/frames';
 
 export interface WorkerListener {
-  onPayload(payload: string): void;
+  onPayload(payload: Payload): void;
   onFailure(error: ArchiveError): void;
   /** The worker no longer exists, after `terminate` or a crash of the page. */
   onExit(): void;
 }
 
 export interface WorkerHandle {
-  post(payload: string): void;
+  post(payload: Payload): void;
   terminate(): void;
 }
 
@@ -33,13 +33,13 @@ export class EnginePage {
       onCrash: () => this.handleCrash(),
     });
 
-    const sendWhileRunning = (message: string): void => {
-      if (this.listeners.has(sessionId)) this.sendMessage(message);
+    const sendWhileRunning = (frame: Frame): void => {
+      if (this.listeners.has(sessionId)) this.sendMessage(encodeFrame({ ...frame, sessionId }, this.host));
     };
-    sendWhileRunning(encodeFrame('open', sessionId));
+    sendWhileRunning({ kind: 'open' });
     return {
-      post: (payload) => sendWhileRunning(encodeFrame('rpc', sessionId, payload)),
-      terminate: () => sendWhileRunning(encodeFrame('close', sessionId)),
+      post: (payload) => sendWhileRunning({ kind: 'rpc', ...payload }),
+      terminate: () => sendWhileRunning({ kind: 'close' }),
     };
   }
 
@@ -49,11 +49,11 @@ export class EnginePage {
   }
 
   private receiveMessage(message: string): void {
-    const { kind, sessionId, payload } = decodeFrame(message);
+    const { kind, sessionId, ...payload } = decodeFrame(message, this.host);
     const listener = this.listeners.get(sessionId);
     if (kind === 'rpc') listener?.onPayload(payload);
     else if (kind === 'ready') this.flushQueuedMessages();
-    else if (kind === 'failed') listener?.onFailure(new ArchiveError('engineFailed', payload));
+    else if (kind === 'failed') listener?.onFailure(new ArchiveError('engineFailed', payload.text));
     else if (kind === 'closed') this.removeWorker(sessionId);
   }
 

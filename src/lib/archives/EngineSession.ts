@@ -6,6 +6,7 @@ import { VolumeError } from '@/lib/volumes/VolumeError';
 import type { EnginePage, WorkerHandle } from './EnginePage';
 import { unpackBatches } from './protocol/batches';
 import { createSessionRpc, RemoteCallError } from './protocol/createSessionRpc';
+import type { Payload } from './protocol/frames';
 import type { AppFunctions, EngineFunctions, StreamRequest } from './protocol/sessionFunctions';
 import type { StreamItem } from './protocol/streamItems';
 
@@ -16,14 +17,14 @@ export class EngineSession {
   private readonly worker: WorkerHandle;
   private readonly rpc: EngineRpc;
   private readonly exited: Promise<void>;
-  private receivePayload?: (payload: string) => void;
+  private receivePayload?: (payload: Payload) => void;
   private resolveExited?: () => void;
   private endReason: unknown;
   private lastAppError: unknown;
 
   /** Aborting `signal` terminates the worker, and every call then rejects with `signal.reason`. */
   constructor(
-    private readonly page: EnginePage,
+    page: EnginePage,
     appFunctions: Partial<AppFunctions>,
     private readonly signal?: AbortSignal,
   ) {
@@ -55,12 +56,9 @@ export class EngineSession {
     }
   }
 
-  async call<Result>(
-    sendCall: (engine: EngineRpc) => Promise<Result>,
-    signal?: AbortSignal,
-  ): Promise<Result> {
+  async call<Result>(sendCall: (engine: EngineRpc) => Promise<Result>): Promise<Result> {
     try {
-      return await rejectOnAbort(sendCall(this.rpc), signal);
+      return await sendCall(this.rpc);
     } catch (error) {
       if (this.hasEnded) throw this.endReason;
       throw error instanceof RemoteCallError ? (this.lastAppError ?? error) : error;
@@ -69,9 +67,17 @@ export class EngineSession {
 
   /** Aborting `signal` ends this stream only. */
   async *readStream(request: StreamRequest, signal?: AbortSignal): AsyncGenerator<StreamItem, undefined> {
-    const streamId = await this.call((engine) => engine.openStream(request), signal);
+    const streamId = await rejectOnAbort(
+      this.call((engine) => engine.openStream(request)),
+      signal,
+    );
     try {
-      yield* unpackBatches(() => this.call((engine) => engine.pullBatch(streamId), signal), this.page.host);
+      const items = unpackBatches(() => this.call((engine) => engine.pullBatch(streamId)));
+      for (;;) {
+        const { value: item } = await rejectOnAbort(items.next(), signal);
+        if (!item) return;
+        yield item;
+      }
     } finally {
       if (!this.hasEnded) await this.rpc.closeStream.asEvent(streamId);
     }

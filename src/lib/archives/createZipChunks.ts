@@ -9,7 +9,7 @@ export async function* createZipChunks(
   page: EnginePage,
   { entries, summary, signal }: CreateZipOptions,
 ): AsyncGenerator<Uint8Array> {
-  const inputBatches = packBatches(encodeEntries(entries), page.host);
+  const inputBatches = packBatches(encodeEntries(entries));
   const appFunctions: Partial<AppFunctions> = {
     pullZipInput: () => session.serve(() => takeNextBatch(inputBatches)),
   };

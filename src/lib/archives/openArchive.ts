@@ -23,8 +23,7 @@ export async function openArchive(
     maxSpoolByteCount: (await page.host.getFreeSpoolBytes()) - FREE_SPACE_RESERVE_BYTE_COUNT,
   };
   const appFunctions: Partial<AppFunctions> = {
-    readArchiveRange: (range) =>
-      session.serve(async () => page.host.encodeBase64(await readWholeRange(options, range))),
+    readArchiveRange: (range) => session.serve(async () => ({ bytes: await readWholeRange(options, range) })),
     reportDecodedBytes: (byteCount) => onDecodeProgress?.(byteCount),
   };
   const session = new EngineSession(page, appFunctions, signal);

@@ -10,6 +10,10 @@ export const ARCHIVE_ERROR_TEXT: Record<ArchiveErrorCode, ErrorText> = {
     title: 'Bifold can’t open this kind of archive',
     advice: 'Try opening it with another app.',
   },
+  splitArchive: {
+    title: 'This is one part of a split archive',
+    advice: 'Bifold can’t join the parts. Try opening it with another app.',
+  },
   tooManyEntries: {
     title: 'Too many items for one archive',
     advice: 'Bifold handles up to 200,000 files and folders in an archive.',

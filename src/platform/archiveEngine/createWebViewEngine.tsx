@@ -3,19 +3,26 @@ import { createRef, type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 import { WebView } from 'react-native-webview';
-import { useStore } from 'zustand';
+import { createStore, useStore } from 'zustand';
 
 import type { DevicePlatform } from '@/DevicePlatform';
-import { createPageMount } from '@/lib/archives/createPageMount';
+import type { EngineListener } from '@/lib/archives/ArchiveEngineHost';
+import { createId } from '@/lib/storage/createId';
 
 import { getEnginePageHtml } from '../../../generated/archiveEnginePage';
 
 /** Never requested. An https origin makes the page a secure context, which its spool files require. */
 const ENGINE_BASE_URL = 'https://archive-engine.invalid/';
 
+interface MountedPage {
+  /** A page that replaces another needs a new WebView: one whose process has ended cannot be reused. */
+  key: string;
+  listener: EngineListener;
+}
+
 export function createWebViewEngine(): Pick<DevicePlatform, 'archiveEngineHost' | 'ArchiveEngineView'> {
   const webViewRef = createRef<WebView<object>>();
-  const { store, start } = createPageMount((message) => webViewRef.current?.postMessage(message));
+  const store = createStore<MountedPage | null>(() => null);
 
   function ArchiveEngineView(): ReactNode {
     const page = useStore(store);
@@ -43,7 +50,13 @@ export function createWebViewEngine(): Pick<DevicePlatform, 'archiveEngineHost' 
   return {
     ArchiveEngineView,
     archiveEngineHost: {
-      start,
+      start(listener) {
+        store.setState({ key: createId(), listener }, true);
+        return {
+          postMessage: (message) => webViewRef.current?.postMessage(message),
+          close: () => store.setState(null, true),
+        };
+      },
       encodeBase64: (bytes) => fromByteArray(bytes),
       decodeBase64: (text) => toByteArray(text),
       getFreeSpoolBytes: async () => Paths.availableDiskSpace,

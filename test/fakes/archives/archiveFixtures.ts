@@ -41,6 +41,15 @@ export const ENCRYPTED_FORMATS: [string, ArchiveFactory][] = [
   ['encrypted-names.7z', (entries) => create7z(entries, [`-p${FIXTURE_PASSWORD}`, '-mhe'])],
 ];
 
+export const ALL_FORMATS: [string, ArchiveFactory][] = [
+  ...ARCHIVE_FORMATS,
+  ...ENCRYPTED_FORMATS,
+  ['deflate64.zip', (entries) => create7z(entries, ['-tzip', '-mm=Deflate64'])],
+  ['bzip2.zip', (entries) => create7z(entries, ['-tzip', '-mm=BZip2'])],
+  ['a.tar.xz', async (entries) => compressWithSevenZip(await createTar(entries), 'xz')],
+  ['a.tar.bz2', async (entries) => compressWithSevenZip(await createTar(entries), 'bzip2')],
+];
+
 /** Incompressible, and the same on every run. */
 export function createRandomBytes(byteCount: number, seed = ''): Uint8Array {
   return new Uint8Array(createHash('shake128', { outputLength: byteCount }).update(seed).digest());

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import type { ArchiveEngineHost, EngineListener } from '@/lib/archives/ArchiveEngineHost';
-import { encodeFrame } from '@/lib/archives/protocol/frames';
+import type { Payload } from '@/lib/archives/protocol/frames';
 
 import { createFrameRouter, type SessionWorkerOptions } from '../../../archive-engine/createFrameRouter';
 import type { EngineEnvironment, SpoolFile } from '../../../archive-engine/EngineEnvironment';
@@ -15,7 +15,6 @@ export interface InProcessEngineHost extends ArchiveEngineHost {
 }
 
 const ENVIRONMENT: EngineEnvironment = {
-  ...NODE_BASE64_CODEC,
   createSpoolFile: async () => createMemorySpoolFile(),
   loadSevenZipWasm: () => new Uint8Array(readFileSync(require.resolve('7z-wasm/7zz.wasm'))).buffer,
 };
@@ -34,9 +33,14 @@ export function createInProcessEngineHost({ freeSpoolBytes = 2 ** 40 } = {}): In
         void Promise.resolve().then(() => mountedListener === listener && receiveMessage(message));
 
       const postToApp = createSender(listener.onMessage);
-      postToApp(encodeFrame('ready'));
+      const router = createFrameRouter({
+        codec: NODE_BASE64_CODEC,
+        postToApp,
+        startWorker: startInProcessWorker,
+      });
+      router.reportReady();
       return {
-        postMessage: createSender(createFrameRouter(postToApp, startInProcessWorker)),
+        postMessage: createSender(router.routeMessage),
         close: () => (mountedListener = null),
       };
     },
@@ -44,9 +48,9 @@ export function createInProcessEngineHost({ freeSpoolBytes = 2 ** 40 } = {}): In
 }
 
 function startInProcessWorker({ onPayload }: SessionWorkerOptions) {
-  let receivePayload: (payload: string) => void;
+  let receivePayload: (payload: Payload) => void;
   serveSession({ post: onPayload, on: (listener) => (receivePayload = listener) }, ENVIRONMENT);
-  return { post: (payload: string) => receivePayload(payload), terminate: async () => undefined };
+  return { post: (payload: Payload) => receivePayload(payload), terminate: async () => undefined };
 }
 
 function createMemorySpoolFile(): SpoolFile {

@@ -1,6 +1,5 @@
 import { createByteContent } from '@/lib/volumes/chunks';
 
-import { NODE_BASE64_CODEC } from '../../../../test/fakes/archives/nodeBase64Codec';
 import { MEBIBYTE } from '../archiveLimits';
 import { packBatches, takeNextBatch, unpackBatches } from './batches';
 import { decodeEntries, encodeChunks, encodeEntries } from './streamItems';
@@ -12,8 +11,8 @@ async function* createEntries(entryCount: number, byteCount: number) {
 }
 
 function transferItems(items) {
-  const batches = packBatches(items, NODE_BASE64_CODEC);
-  return unpackBatches(() => takeNextBatch(batches), NODE_BASE64_CODEC);
+  const batches = packBatches(items);
+  return unpackBatches(() => takeNextBatch(batches));
 }
 
 async function collectValues(values) {
@@ -24,9 +23,7 @@ async function collectValues(values) {
 
 describe('a batched stream', () => {
   it('carries many small entries in one message', async () => {
-    const batches = await collectValues(
-      packBatches(encodeEntries(createEntries(200, 100)), NODE_BASE64_CODEC),
-    );
+    const batches = await collectValues(packBatches(encodeEntries(createEntries(200, 100))));
 
     expect(batches).toHaveLength(1);
   });
@@ -34,7 +31,7 @@ describe('a batched stream', () => {
   it('splits a large chunk over several messages', async () => {
     const items = encodeChunks(createByteContent(new Uint8Array(3 * MEBIBYTE)).chunks);
 
-    expect((await collectValues(packBatches(items, NODE_BASE64_CODEC))).length).toBe(3);
+    expect((await collectValues(packBatches(items))).length).toBe(6);
   });
 
   it('stops the producer a few batches ahead of a waiting consumer', async () => {

@@ -1,26 +1,22 @@
 import { mapAhead } from '@/lib/async/mapAhead';
 import { concatenateChunks } from '@/lib/volumes/chunks';
 
-import type { Base64Codec } from '../ArchiveEngineHost';
 import { MEBIBYTE } from '../archiveLimits';
 import type { StreamItem } from './streamItems';
 
-/** Consecutive stream items in one message. A number stands for a chunk of that many bytes of `base64`. */
+/** Consecutive stream items in one message. A number stands for a chunk of that many of `bytes`. */
 export interface Batch {
   parts: (Exclude<StreamItem, { kind: 'chunk' }> | number)[];
-  base64: string;
+  bytes: Uint8Array;
 }
 
-const BATCH_BYTE_COUNT = MEBIBYTE;
+const BATCH_BYTE_COUNT = MEBIBYTE / 2;
 const BATCH_PART_COUNT = 512;
 
 /** React Native delivers a message to a WebView on the next frame, so one pull at a time would idle. */
-const PENDING_BATCH_COUNT = 3;
+const PENDING_BATCH_COUNT = 6;
 
-export async function* packBatches(
-  items: AsyncIterable<StreamItem>,
-  codec: Base64Codec,
-): AsyncGenerator<Batch, undefined> {
+export async function* packBatches(items: AsyncIterable<StreamItem>): AsyncGenerator<Batch, undefined> {
   let parts: Batch['parts'] = [];
   let chunks: Uint8Array[] = [];
   let byteCount = 0;
@@ -34,7 +30,7 @@ export async function* packBatches(
   }
 
   function takeBatch(): Batch {
-    const batch = { parts, base64: codec.encodeBase64(concatenateChunks(chunks)) };
+    const batch = { parts, bytes: concatenateChunks(chunks) };
     parts = [];
     chunks = [];
     byteCount = 0;
@@ -57,18 +53,16 @@ export async function takeNextBatch(batches: AsyncGenerator<Batch, undefined>): 
 
 export async function* unpackBatches(
   pullBatch: () => Promise<Batch | null>,
-  codec: Base64Codec,
 ): AsyncGenerator<StreamItem, undefined> {
   for await (const batch of mapAhead(repeatForever(), PENDING_BATCH_COUNT, () => pullBatch())) {
     if (batch === null) return;
-    const bytes = codec.decodeBase64(batch.base64);
     let byteOffset = 0;
     for (const part of batch.parts) {
       if (typeof part !== 'number') {
         yield part;
         continue;
       }
-      yield { kind: 'chunk', bytes: bytes.subarray(byteOffset, byteOffset + part) };
+      yield { kind: 'chunk', bytes: batch.bytes.subarray(byteOffset, byteOffset + part) };
       byteOffset += part;
     }
   }

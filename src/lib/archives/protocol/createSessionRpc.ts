@@ -3,10 +3,11 @@ import { type BirpcReturn, createBirpc } from 'birpc';
 import { CodedError } from '@/lib/errors/CodedError';
 
 import { ArchiveError, type ArchiveErrorCode } from '../ArchiveError';
+import type { Payload } from './frames';
 
 export interface SessionPort {
-  post(payload: string): void;
-  on(listener: (payload: string) => void): void;
+  post(payload: Payload): void;
+  on(listener: (payload: Payload) => void): void;
 }
 
 interface SerializedError {
@@ -28,16 +29,29 @@ export function createSessionRpc<Remote extends object, Local extends object>(
   return createBirpc<Remote, Local>(localFunctions, {
     ...port,
     timeout: -1,
-    serialize: (message) => JSON.stringify(message, replaceError),
-    deserialize: JSON.parse,
+    serialize: serializeMessage,
+    deserialize: deserializeMessage,
     onRequest: (request, sendRequest) => sendRequest(request).catch(throwDeserializedError),
   });
 }
 
-function replaceError(_key: string, value: unknown): unknown {
-  if (!(value instanceof Error)) return value;
-  const archiveErrorCode = value instanceof ArchiveError ? value.code : null;
-  return { archiveErrorCode, message: value.message } satisfies SerializedError;
+/** A message has at most one field named `bytes`. It becomes the payload's bytes. */
+function serializeMessage(message: unknown): Payload {
+  let bytes: Uint8Array | undefined;
+  const text = JSON.stringify(message, (key, value: unknown) => {
+    if (key !== 'bytes') return value instanceof Error ? serializeError(value) : value;
+    bytes = value as Uint8Array;
+    return null;
+  });
+  return { text, bytes };
+}
+
+function deserializeMessage({ text, bytes }: Payload): unknown {
+  return JSON.parse(text, (key, value: unknown) => (key === 'bytes' ? bytes : value));
+}
+
+function serializeError(error: Error): SerializedError {
+  return { archiveErrorCode: error instanceof ArchiveError ? error.code : null, message: error.message };
 }
 
 function throwDeserializedError(error: Error | SerializedError): never {

@@ -1,3 +1,11 @@
+import type { Base64Codec } from '../ArchiveEngineHost';
+
+/** Bytes travel beside the JSON text, so that no serialiser walks through them. */
+export interface Payload {
+  text: string;
+  bytes?: Uint8Array;
+}
+
 /**
  * One message between the app and the engine page. The page runs one worker per session.
  *
@@ -5,24 +13,27 @@
  * - The page sends `ready` once, `failed` when a worker throws, and `closed` when its spool files are deleted.
  * - `rpc` travels both ways and carries the session's calls, which the page relays without parsing.
  */
-export interface Frame {
+export interface Frame extends Partial<Payload> {
   kind: 'open' | 'close' | 'ready' | 'failed' | 'closed' | 'rpc';
-  sessionId: string;
-  payload: string;
+  sessionId?: string;
 }
 
-const SEPARATOR = ' ';
+/** The kind, the session's id and the length of the text. The text follows, then the bytes in base64. */
+const HEADER = /^(\w+) (\w*) (\d+) /;
 
-export function encodeFrame(kind: Frame['kind'], sessionId = '', payload = ''): string {
-  return kind + SEPARATOR + sessionId + SEPARATOR + payload;
+export function encodeFrame({ kind, sessionId = '', text = '', bytes }: Frame, codec: Base64Codec): string {
+  return `${kind} ${sessionId} ${text.length} ${text}${bytes ? codec.encodeBase64(bytes) : ''}`;
 }
 
-export function decodeFrame(message: string): Frame {
-  const kindEnd = message.indexOf(SEPARATOR);
-  const sessionIdEnd = message.indexOf(SEPARATOR, kindEnd + 1);
+export function decodeFrame(message: string, codec: Base64Codec): Required<Frame> {
+  const match = HEADER.exec(message);
+  if (!match) throw new SyntaxError(`A message of length=${message.length} has no frame header`);
+  const [header, kind, sessionId = '', textLength] = match;
+  const textEnd = header.length + Number(textLength);
   return {
-    kind: message.slice(0, kindEnd) as Frame['kind'],
-    sessionId: message.slice(kindEnd + 1, sessionIdEnd),
-    payload: message.slice(sessionIdEnd + 1),
+    kind: kind as Frame['kind'],
+    sessionId,
+    text: message.slice(header.length, textEnd),
+    bytes: codec.decodeBase64(message.slice(textEnd)),
   };
 }

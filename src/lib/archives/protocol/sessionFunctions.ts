@@ -41,8 +41,7 @@ export interface EngineFunctions {
 
 /** What a session's worker calls in the app. */
 export interface AppFunctions {
-  /** Returns base64. */
-  readArchiveRange(range: ByteRange): Promise<string>;
+  readArchiveRange(range: ByteRange): Promise<{ bytes: Uint8Array }>;
   /** How much 7-Zip has decoded into its spool file, ahead of the first entry. */
   reportDecodedBytes(byteCount: number): void;
   pullZipInput(): Promise<Batch | null>;

@@ -8,7 +8,7 @@ export type StreamItem =
   | { kind: 'chunk'; bytes: Uint8Array }
   | { kind: 'damage'; message: string };
 
-const MAX_CHUNK_BYTE_COUNT = MEBIBYTE;
+const MAX_CHUNK_BYTE_COUNT = MEBIBYTE / 2;
 
 export async function* encodeChunks(chunks: AsyncIterable<Uint8Array>): AsyncGenerator<StreamItem> {
   for await (const chunk of chunks) {

@@ -1,8 +1,6 @@
 import type { EntryContent } from '@/lib/archives/ArchiveEntry';
-import { MEBIBYTE } from '@/lib/archives/archiveLimits';
-import { mapAhead } from '@/lib/async/mapAhead';
+import { readSmallEntriesAhead } from '@/lib/archives/readSmallEntriesAhead';
 import type { FileItem } from '@/lib/files/FileItem';
-import { collectBytes, createByteContent } from '@/lib/volumes/chunks';
 import { VolumeError } from '@/lib/volumes/VolumeError';
 
 import type { OperationContext } from '../OperationContext';
@@ -10,22 +8,23 @@ import { reportItemError } from '../runItem';
 import type { PlannedZipEntry } from './planZipEntries';
 
 /** Small files are read ahead of the zip writer, which hides the latency of a server. */
-const MAX_READ_AHEAD_BYTE_COUNT = MEBIBYTE;
 const READ_AHEAD_ENTRY_COUNT = 5;
 
 export function readZipEntries(
   context: OperationContext,
   plannedEntries: PlannedZipEntry[],
 ): AsyncIterable<EntryContent> {
-  return mapAhead(plannedEntries.entries(), READ_AHEAD_ENTRY_COUNT, async ([index, { entryName, item }]) => {
-    const { isDir, size, modifiedAt } = item;
-    const chunks = readSourceChunks(context, item);
-    return {
-      entry: { index, name: entryName, type: isDir ? 'directory' : 'file', size, modifiedAt },
-      chunks:
-        size > MAX_READ_AHEAD_BYTE_COUNT ? chunks : createByteContent(await collectBytes(chunks)).chunks,
-    };
-  });
+  return readSmallEntriesAhead(
+    plannedEntries.entries(),
+    READ_AHEAD_ENTRY_COUNT,
+    ([index, { entryName, item }]) => {
+      const { isDir, size, modifiedAt } = item;
+      return {
+        entry: { index, name: entryName, type: isDir ? 'directory' : 'file', size, modifiedAt },
+        chunks: readSourceChunks(context, item),
+      };
+    },
+  );
 }
 
 /** A failure is reported under the source's path, and also fails the zip. */
