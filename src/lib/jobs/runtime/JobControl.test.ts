@@ -117,6 +117,16 @@ describe('an outage', () => {
     expect(await readTextTree(destination)).toEqual({ '/.x/a': 'a' });
     expect(await destination.list('/.x')).toHaveLength(1);
   });
+
+  it('leaves no source directory behind when the reply to the delete of a version is lost', async () => {
+    const bucket = await createVolume('versionedBucket', { '/x/a': 'v1' }, { '/x/a': 'v2' });
+    const source = interceptCall(bucket, 'delete', 1, loseReply('timeout'));
+    await startTransferJob({ op: 'move', source, destination: await createVolume('versionedBucket') });
+
+    await jest.runAllTimersAsync();
+
+    expect(await readTextTree(bucket)).toEqual({});
+  });
 });
 
 describe('a pause by hand', () => {

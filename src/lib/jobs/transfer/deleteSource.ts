@@ -1,5 +1,6 @@
 import type { FileItem } from '@/lib/files/FileItem';
 import { isSameRevision } from '@/lib/files/Revision';
+import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
 
 import type { OperationContext } from '../OperationContext';
 import { getReference } from '../runItem';
@@ -16,8 +17,7 @@ export async function deleteSource(
   const provider = context.getProvider(item.volumeId);
   const { nextPauseSignal } = context.control;
   await assertCopyIntact();
-  // Where `remoteId` is an etag, a changed file is found only by its path.
-  const currentItem = (await provider.stat(item)) ?? (await provider.stat({ path: item.path }));
+  const currentItem = await statCurrentItem(provider, item);
   if (!currentItem) return;
   if (!isSameRevision(currentItem, item)) {
     context.progress.addOutcome({ ...getReference(item), kind: 'kept', reason: 'changed' });
@@ -31,4 +31,11 @@ export async function deleteSource(
     if (error !== nextPauseSignal.reason) throw error;
     await deleteSource(context, item, assertCopyIntact);
   }
+}
+
+async function statCurrentItem(provider: VolumeProvider, item: FileItem): Promise<FileItem | null> {
+  const sameItem = await provider.stat(item);
+  if (sameItem || item.versionTag) return sameItem;
+  // Where `remoteId` is an etag, a changed file is found only by its path.
+  return provider.stat({ path: item.path });
 }
