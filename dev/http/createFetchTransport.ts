@@ -17,9 +17,9 @@ export function createFetchTransport({ fetch, readFile, writeFile }: FetchTransp
   return {
     async fetch(url, init) {
       const response = await fetch(url, init);
-      // A browser hides the Location of a manual redirect. It drops Authorization when the origin changes.
-      const isHiddenRedirect = response.type === 'opaqueredirect' && init?.method === 'PROPFIND';
-      return isHiddenRedirect ? fetch(url, { ...init, redirect: 'follow' }) : response;
+      // A browser hides the Location of a manual redirect. For PROPFIND, it adds a directory's trailing slash.
+      const isDirectoryRedirect = response.type === 'opaqueredirect' && init?.method === 'PROPFIND';
+      return isDirectoryRedirect ? Response.redirect(`${String(url)}/`, 301) : response;
     },
 
     async uploadFile({ url, headers, fileUri, signal, onProgress }) {

@@ -62,9 +62,8 @@ export class RequestSender {
   ): Promise<RawResponse> {
     function onProgress(transferredByteCount: number): void {
       // After the last byte of an upload, the server may copy the file into place before it answers.
-      timer.restart(
-        transferredByteCount === request.serverCopyByteCount ? getServerCopyTimeoutMs(request) : 0,
-      );
+      const isUploadComplete = transferredByteCount === request.serverCopyByteCount;
+      timer.restart(isUploadComplete ? getServerCopyTimeoutMs(request) : 0);
       request.file?.onProgress?.(transferredByteCount);
     }
     const url = request.origin + request.target;
@@ -125,8 +124,6 @@ function createAxiosInstance(transport: HttpTransport): Axios {
     adapter: 'fetch',
     env,
     responseType: 'arraybuffer',
-    transformRequest: [],
-    transformResponse: [],
     validateStatus: null,
   });
 }

@@ -3,7 +3,7 @@ import { deferRejection } from '@/lib/async/mapAhead';
 const MAX_PIPELINE_DEPTH = 3;
 
 /** Limits the look-ahead of all transfers together. Each transfer may always run one request. */
-const MAX_BUFFERED_BYTE_COUNT = 16 * 1024 * 1024;
+const MAX_BUFFERED_BYTE_COUNT = 24 * 1024 * 1024;
 
 let bufferedByteCount = 0;
 

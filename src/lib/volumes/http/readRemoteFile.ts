@@ -111,7 +111,7 @@ async function* readThroughSpoolFile(
 
 /** Compared here and not by If-Match, which fails on the weak ETag that Apache reports just after a write. */
 function getRevision({ headers }: ResponseHead): string {
-  return `${headers.etag?.replace(/^W\//, '')} ${headers['last-modified']}`;
+  return headers.etag?.replace(/^W\//, '') ?? headers['last-modified'] ?? '';
 }
 
 /** Null when the headers do not tell the size of the whole stored file. */

@@ -40,15 +40,13 @@ export class WebDavProvider implements VolumeProvider {
   }
 
   async test(options?: CallOptions): Promise<void> {
+    const message = `No WebDAV directory at the root of volumeId=${this.volumeId}`;
     try {
       const root = await this.stat({ path: ROOT_PATH }, options);
-      if (!root?.isDir)
-        throw new VolumeError('containerNotFound', `No root directory for volumeId=${this.volumeId}`);
+      if (!root?.isDir) throw new VolumeError('containerNotFound', message);
     } catch (error) {
       if (!hasVolumeErrorCode(error, 'invalidResponse')) throw error;
-      throw new VolumeError('notWebDav', `No multistatus reply for volumeId=${this.volumeId}`, {
-        cause: error,
-      });
+      throw new VolumeError('notWebDav', message, { cause: error });
     }
   }
 
@@ -78,8 +76,24 @@ export class WebDavProvider implements VolumeProvider {
     return {};
   }
 
+  /** DELETE is recursive, so the resource is inspected first. */
   async delete(item: FileItem, options?: CallOptions): Promise<void> {
-    if (item.isDir) await this.assertKnownEmpty(item, options);
+    const result = await this.client.findProperties(item, item.isDir ? 1 : 0, options);
+    if (!result) return;
+    if (result.resource.isDir !== item.isDir) {
+      throw new VolumeError(
+        'sourceChanged',
+        `The item at path=${item.path} no longer has isDir=${item.isDir}`,
+      );
+    }
+    // Some servers omit dot files from their listings.
+    if (item.isDir && (result.children.length > 0 || this.listsDotFiles === false)) {
+      throw new VolumeError('notEmpty', `The directory at path=${item.path} is not known to be empty`);
+    }
+    if (item.isDir && this.listsDotFiles === null) {
+      this.listsDotFiles = await this.probeDotFileListing(item, options);
+      return this.delete(item, options);
+    }
     await this.deleteRecursively(item, options);
   }
 
@@ -143,19 +157,6 @@ export class WebDavProvider implements VolumeProvider {
     if (response.wasRetried && hasArrived && (method === 'COPY' || !source)) return;
     if (!source || !parent) throw new VolumeError('notFound', error.message);
     throw target && error.code !== 'diskFull' ? new VolumeError('alreadyExists', error.message) : error;
-  }
-
-  /** DELETE is recursive, and some servers omit dot files from their listings. */
-  private async assertKnownEmpty(directory: FileItem, options?: CallOptions): Promise<void> {
-    const result = await this.client.findProperties(directory, 1, options);
-    if (!result) return;
-    if (!result.resource.isDir || result.children.length > 0 || this.listsDotFiles === false) {
-      const message = `Directory path=${directory.path} is not known to be empty: childCount=${result.children.length}`;
-      throw new VolumeError('notEmpty', message);
-    }
-    if (this.listsDotFiles) return;
-    this.listsDotFiles = await this.probeDotFileListing(directory, options);
-    await this.assertKnownEmpty(directory, options);
   }
 
   private async probeDotFileListing(directory: FileItem, options?: CallOptions): Promise<boolean> {
