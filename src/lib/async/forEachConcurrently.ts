@@ -1,4 +1,4 @@
-import { createTimeSlicer } from './createTimeSlicer';
+import { createSharedTimeSlicer } from './createSharedTimeSlicer';
 
 /**
  * Runs `action` on each value, in time slices and with at most `concurrency` in flight. Unlike `pLimit().map`,
@@ -10,7 +10,7 @@ export async function forEachConcurrently<Value>(
   action: (value: Value) => Promise<unknown>,
 ): Promise<void> {
   const sharedIterator = values.values();
-  const yieldWhenDue = createTimeSlicer();
+  const yieldWhenDue = createSharedTimeSlicer();
   const errors: unknown[] = [];
   async function runWorker(): Promise<void> {
     for (const value of sharedIterator) {

@@ -1,5 +1,5 @@
 import { ChangeEmitter } from '@/lib/async/ChangeEmitter';
-import { createTimeSlicer } from '@/lib/async/createTimeSlicer';
+import { createSharedTimeSlicer } from '@/lib/async/createSharedTimeSlicer';
 import { isConnectivityError } from '@/lib/volumes/VolumeError';
 import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
 
@@ -16,9 +16,8 @@ export class JobControl {
   private pauseController = new AbortController();
   private readonly abortController = new AbortController();
   private readonly probe = new ReachabilityProbe(() => this.resume());
-  private readonly yieldWhenDue = createTimeSlicer();
+  private readonly yieldWhenDue = createSharedTimeSlicer();
   private criticalSectionCount = 0;
-  private pendingYield: Promise<void> | null = null;
 
   /** `isOffline` is true while the job needs a network and the device has none. */
   constructor(private readonly isOffline: () => boolean) {}
@@ -105,11 +104,7 @@ export class JobControl {
   }
 
   private async waitUntil(mayRun: () => boolean): Promise<void> {
-    // Concurrent callers share one timer. With one each, they would run a slice each, back to back.
-    this.pendingYield ??= this.yieldWhenDue().then(() => {
-      this.pendingYield = null;
-    });
-    await this.pendingYield;
+    await this.yieldWhenDue();
     if (!mayRun()) await this.changes.waitUntil(() => mayRun() || this.signal.aborted);
     this.signal.throwIfAborted();
   }

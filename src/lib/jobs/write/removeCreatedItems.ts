@@ -8,8 +8,6 @@ import type { OperationContext } from '../OperationContext';
 import { runItem } from '../runItem';
 import { removeEmptyDirectories } from './removeEmptyDirectories';
 
-const RECORDS_PER_APPEND = 200;
-
 /**
  * Removes what the job created and reports what it keeps: a file that has changed since or for which
  * `hasSource` is false, and a directory that is not empty.
@@ -29,9 +27,11 @@ export async function removeCreatedItems(
   );
   const directoryPaths = createdRecords.filter(({ type }) => type === 'directory').map(({ path }) => path);
   await removeEmptyDirectories(context, provider, directoryPaths);
-  await forEachConcurrently(createdRecords, RECORDS_PER_APPEND, (record) =>
-    journal.saveRecord(record, { state: 'discarded' }),
-  );
+  for (const record of createdRecords) {
+    // Not awaited: a later run checks each committed item on the volume anyway.
+    void journal.saveRecord(record, { state: 'discarded' });
+    await context.control.waitUntilRunnable();
+  }
 }
 
 async function removeFile(
