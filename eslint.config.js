@@ -34,6 +34,8 @@ module.exports = defineConfig([
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     rules: {
       'no-nested-ternary': 'error',
+      // Playwright reads a fixture's dependencies from its first parameter, which must be an object pattern.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       // tsc and the test runs cover these, and each one parses every imported package.
       'import/namespace': 'off',
       'import/default': 'off',

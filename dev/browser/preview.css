@@ -8,6 +8,10 @@
   scrollbar-width: none;
 }
 
+#root ::selection {
+  background: #e8590c55;
+}
+
 #root input {
   outline: none;
 }

@@ -17,11 +17,7 @@ import { ROOT_PATH } from '@/lib/files/paths';
 
 import type { ScreenProps } from './routes';
 
-const STEPS = [
-  'Tap Choose SD card',
-  'Open the card and stay at its top level',
-  'Tap Use this folder, then Allow',
-];
+const STEPS = ['Tap Choose SD card', 'Stay at the top level of the card', 'Tap Use this folder, then Allow'];
 
 export function SdGrantScreen({ navigation, route }: ScreenProps<'SdGrant'>): ReactElement {
   const { paneId, volumeId } = route.params;

@@ -79,7 +79,7 @@ export function TrashScreen({ route }: ScreenProps<'Trash'>): ReactElement {
           <Placeholder
             icon="trash-can-outline"
             title="The trash is empty"
-            message="What you delete waits here, so you can bring it back."
+            message="You can bring deleted items back from here."
           />
         )}
         {hasEntries && (

@@ -54,7 +54,7 @@ test('activates a pane that is tapped on its empty area', async ({ app }) => {
 });
 
 test('keeps the grid of one pane across a reload', async ({ app, page }) => {
-  await app.chooseView('A', 'Grid');
+  await app.chooseView('A', 'Show as grid');
 
   await page.reload();
 

@@ -38,8 +38,8 @@ test('drops on the current directory of the other pane when side by side', async
 });
 
 test('drags between two grids', async ({ app }) => {
-  await app.chooseView('A', 'Grid');
-  await app.chooseView('B', 'Grid');
+  await app.chooseView('A', 'Show as grid');
+  await app.chooseView('B', 'Show as grid');
 
   await app.dropRowOn('A', 'Music', app.getRow('B', 'Download'));
   await app.tapButton('Copy');

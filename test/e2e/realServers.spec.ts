@@ -26,7 +26,7 @@ test('downloads no content while browsing a remote directory as a grid', async (
   );
   await app.submitConnection('A', apache.connection);
 
-  await app.chooseView('A', 'Grid');
+  await app.chooseView('A', 'Show as grid');
 
   await expect(app.getRow('A', 'photo.jpg')).toBeVisible();
   expect([...methods]).toEqual(['PROPFIND']);

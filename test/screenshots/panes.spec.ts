@@ -10,7 +10,7 @@ test('browsing', async ({ app }) => {
   await app.openDirectory('B', 'DCIM', 'Camera');
   await app.tapButton('Sort and view', app.getPane('B'));
   await captureScreen(app, 'menu-sort', 'Descending');
-  await app.tapControl('radio', 'Grid');
+  await app.tapControl('menuitem', 'Show as grid');
   await captureScreen(app, 'grid', 'IMG_4807.jpg');
   await app.openDrawer('A');
   await captureScreen(app, 'drawer', 'Favorites');
@@ -90,7 +90,7 @@ test('name dialogs', async ({ app }) => {
 
 test('details', async ({ app }) => {
   await app.openDirectory('A', 'DCIM', 'Camera');
-  await app.chooseView('A', 'Grid');
+  await app.chooseView('A', 'Show as grid');
   await app.selectRows('A', 'IMG_4808.jpg');
   await app.runAction('Details');
   await captureScreen(app, 'sheet-details', 'Calculate');

@@ -69,7 +69,7 @@ export function ComparisonHeader({
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: 8, padding: 8 },
-  tile: { flex: 1 },
+  tile: { flex: 1, paddingRight: 4 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 16, paddingHorizontal: 16, paddingVertical: 4 },
   statusText: { flex: 1, gap: 8 },
 });

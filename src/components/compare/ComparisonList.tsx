@@ -125,6 +125,6 @@ function isCopyable(entry: ComparisonEntry): boolean {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, paddingHorizontal: 12 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, paddingLeft: 12 },
   notice: { padding: 12 },
 });

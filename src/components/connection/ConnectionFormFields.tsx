@@ -55,7 +55,7 @@ export function ConnectionFormFields({
             title={CONNECTION_TEXT[kind].title}
             subtitle={CONNECTION_TEXT[kind].protocol}
             onPress={() => setValue('kind', kind)}
-            style={styles.half}
+            style={styles.kindTile}
           />
         ))}
       </View>
@@ -103,6 +103,7 @@ const styles = StyleSheet.create({
   fields: { gap: 8, paddingHorizontal: 16, paddingTop: 4, paddingBottom: 16 },
   row: { flexDirection: 'row', gap: 8 },
   kinds: { marginBottom: 8 },
+  kindTile: { flex: 1, paddingRight: 4 },
   half: { flex: 1 },
   sectionTitle: { paddingTop: 12, paddingBottom: 0 },
 });

@@ -5,7 +5,6 @@ import { AppDialog } from '@/components/ui/AppDialog';
 import { PillButton } from '@/components/ui/PillButton';
 import { TextField } from '@/components/ui/TextField';
 import { useServices } from '@/hooks/useServices';
-import type { OverlayProps } from '@/stores/overlayStore';
 import { MAX_RETENTION_DAYS, MIN_RETENTION_DAYS } from '@/stores/storedFormats';
 
 export function RetentionDialog(): ReactElement {

@@ -17,8 +17,9 @@ import {
   describeJobStatus,
   describeJobTitle,
   describeJobWait,
+  describeRemainingTime,
 } from '@/lib/text/jobText';
-import { joinDetails } from '@/lib/text/quantities';
+import { joinDetails, preventLineBreaks } from '@/lib/text/quantities';
 
 import { getJobButtons } from './getJobButtons';
 import { JobIndicator } from './JobIndicator';
@@ -33,14 +34,15 @@ export function JobCard({ job, now }: { job: TransferJob; now: number }): ReactE
     <PillButton key={button.label} variant="text" {...button} />
   ));
   const elapsedTime =
-    job.state !== 'failed' && job.finishedAt !== null && formatElapsedTime(job.finishedAt, now);
+    job.state !== 'failed' &&
+    job.finishedAt !== null &&
+    preventLineBreaks(formatElapsedTime(job.finishedAt, now));
 
   return (
     <View style={[styles.card, { backgroundColor: colors.surface }]}>
       <View style={styles.line}>
         <ListRow
           title={describeJobTitle(job)}
-          isTitleTruncated
           subtitle={
             isActive
               ? describeJobRoute(job, services.volumes.getLabel)
@@ -58,7 +60,7 @@ export function JobCard({ job, now }: { job: TransferJob; now: number }): ReactE
       {isActive && (
         <View style={styles.line}>
           <AppText variant="detail" style={styles.status}>
-            {describeJobWait(job) ?? describeJobSpeed(job)}
+            {describeJobWait(job) ?? joinDetails(describeJobSpeed(job), describeRemainingTime(job))}
           </AppText>
           {buttons}
         </View>

@@ -64,7 +64,7 @@ export function JobDetailsSheet({ jobId }: OverlayProps['jobDetails']): ReactEle
         <View
           style={[styles.outcomes, { height: SUMMARY_HEIGHT + job.outcomes.length * OUTCOME_ROW_HEIGHT }]}
         >
-          <OutcomeList outcomes={job.outcomes} header={<JobSummary job={job} />} />
+          <OutcomeList outcomes={job.outcomes} footer={<JobSummary job={job} />} />
         </View>
       ) : (
         <ScrollView>

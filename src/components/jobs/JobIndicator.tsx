@@ -24,7 +24,7 @@ export function JobIndicator({ job }: { job: TransferJob }): ReactElement {
   const progress = getJobProgress(job) ?? 0;
   if (job.state === 'paused') return <ProgressRing progress={progress} icon="pause" color="outline" />;
   if (isJobActive(job)) return <ProgressRing progress={progress} icon={OPERATION_ICONS[job.op]} />;
-  if (job.state === 'failed') return <IconCircle icon="alert-circle-outline" tone="error" />;
+  if (job.error) return <IconCircle icon="alert-circle-outline" tone="error" />;
   if (job.state === 'cancelled') return <IconCircle icon="close" tone="neutral" />;
   if (job.state === 'undone') return <IconCircle icon="undo" tone="neutral" />;
   if (job.skippedUnsafe > 0) return <IconCircle icon="shield-alert-outline" tone="warning" />;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { PillButton } from '@/components/ui/PillButton';
@@ -16,15 +16,18 @@ import { undoJob } from '@/stores/commands/jobCommands';
 import { getJobButtons } from './getJobButtons';
 import { JobIndicator, ProgressRing } from './JobIndicator';
 
+const MIN_WINDOW_WIDTH_FOR_SPEED = 400;
+
 export function JobStripRow({ job }: { job: TransferJob }): ReactElement {
   const services = useServices();
   const colors = useColors();
   const undoSecondCount = useUndoCountdown(job);
+  const includesSpeed = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_SPEED;
   const canUndo = undoSecondCount > 0;
   const headline = describeJobHeadline(job, services.volumes.getLabel);
   const status = canUndo
     ? summarizeOutcomes(job) || `You can undo this for ${undoSecondCount} s`
-    : describeJobStatus(job);
+    : describeJobStatus(job, { includesSpeed });
   const button = canUndo
     ? { label: getUndoLabel(job), onPress: () => undoJob(services, job.id) }
     : getJobButtons(services, job).at(-1);

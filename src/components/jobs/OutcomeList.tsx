@@ -15,10 +15,10 @@ const SECTION_TITLES: Record<ItemOutcome['kind'], string> = {
 
 export function OutcomeList({
   outcomes,
-  header,
+  footer,
 }: {
   outcomes: ItemOutcome[];
-  header: ReactElement;
+  footer: ReactElement;
 }): ReactElement {
   const sections = useMemo(
     () =>
@@ -32,7 +32,7 @@ export function OutcomeList({
   return (
     <SectionedList
       sections={sections}
-      header={header}
+      footer={footer}
       renderItem={(outcome) => (
         <ListRow accessible title={outcome.path} isTitleTruncated subtitle={describeOutcome(outcome)} />
       )}

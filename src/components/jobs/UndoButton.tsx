@@ -17,7 +17,7 @@ export function UndoButton({ job }: { job: TransferJob }): ReactElement | null {
   return (
     <PillButton
       variant="tonal"
-      icon="undo"
+      icon={job.conflictPolicy === 'overwrite' ? undefined : 'undo'}
       label={`${label} · ${undoSecondCount} s`}
       accessibilityLabel={label}
       onPress={() => undoJob(services, job.id)}

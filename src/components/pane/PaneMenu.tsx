@@ -16,16 +16,18 @@ const SORT_DIRECTION_OPTIONS = [
   { sortDir: 'desc', label: 'Descending', icon: 'arrow-down' },
 ] as const;
 
-const VIEW_MODE_OPTIONS = [
-  { viewMode: 'list', label: 'List', icon: 'format-list-bulleted' },
-  { viewMode: 'grid', label: 'Grid', icon: 'view-grid-outline' },
-] as const;
+/** The option that switches away from each view mode. */
+const VIEW_MODE_TOGGLES = {
+  list: { viewMode: 'grid', label: 'Show as grid', icon: 'view-grid-outline' },
+  grid: { viewMode: 'list', label: 'Show as list', icon: 'format-list-bulleted' },
+} as const;
 
 export function PaneMenu({ paneId }: { paneId: PaneId }): ReactElement {
   const { panes } = useServices();
 
   function getSections(): MenuAction[][] {
     const pane = panes.getPane(paneId);
+    const { viewMode, ...viewModeToggle } = VIEW_MODE_TOGGLES[pane.viewMode];
     return [
       SORT_KEY_OPTIONS.map(({ sortKey, ...option }) => ({
         ...option,
@@ -37,11 +39,7 @@ export function PaneMenu({ paneId }: { paneId: PaneId }): ReactElement {
         isChecked: pane.sortDir === sortDir,
         onPress: () => panes.setSortOrder(paneId, { sortDir }),
       })),
-      VIEW_MODE_OPTIONS.map(({ viewMode, ...option }) => ({
-        ...option,
-        isChecked: pane.viewMode === viewMode,
-        onPress: () => panes.updatePane(paneId, { viewMode }),
-      })),
+      [{ ...viewModeToggle, onPress: () => panes.updatePane(paneId, { viewMode }) }],
     ];
   }
 

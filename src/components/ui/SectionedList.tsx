@@ -19,6 +19,7 @@ interface SectionedListProps<Item> {
   /** A section with no items is left out. */
   sections: Section<Item>[];
   header?: ReactElement;
+  footer?: ReactElement;
   renderItem(item: Item): ReactElement;
 }
 
@@ -26,6 +27,7 @@ interface SectionedListProps<Item> {
 export function SectionedList<Item>({
   sections,
   header,
+  footer,
   renderItem,
 }: SectionedListProps<Item>): ReactElement {
   const rows = useMemo(
@@ -37,6 +39,7 @@ export function SectionedList<Item>({
     <FlashList
       data={rows}
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       keyboardShouldPersistTaps="handled"
       getItemType={(row) => row.kind}

@@ -26,7 +26,7 @@ export function Tile({
   return (
     <ListRow
       {...rowProps}
-      leading={<Icon name={icon} size={30} color={isSelected ? 'primary' : 'onSurfaceVariant'} />}
+      leading={<Icon name={icon} size={28} color={isSelected ? 'primary' : 'onSurfaceVariant'} />}
       style={[
         styles.tile,
         { backgroundColor: isSelected ? colors.primaryContainer : colors.surfaceVariant },
@@ -44,5 +44,5 @@ export function Tile({
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: 10, paddingHorizontal: 12, paddingVertical: 14, borderRadius: RADII.card },
+  tile: { gap: 8, paddingHorizontal: 12, paddingVertical: 14, borderRadius: RADII.card },
 });

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
 import { formatShortDate } from './dates';
-import { formatCount } from './quantities';
+import { formatCount, joinDetails, preventLineBreaks } from './quantities';
 
 /** `Deleted today, 8:40 · 30 days left`. */
 export function describeDeletion(deletedAt: number, retentionDays: number, now: number): string {
@@ -9,5 +9,6 @@ export function describeDeletion(deletedAt: number, retentionDays: number, now: 
     word.toLowerCase(),
   );
   const remainingDayCount = retentionDays - Math.max(0, dayjs(now).diff(deletedAt, 'day'));
-  return `Deleted ${dateText} · ${remainingDayCount > 0 ? `${formatCount(remainingDayCount, 'day')} left` : 'expired'}`;
+  const remainingText = remainingDayCount > 0 ? `${formatCount(remainingDayCount, 'day')} left` : 'expired';
+  return joinDetails(`Deleted ${dateText}`, preventLineBreaks(remainingText));
 }

@@ -58,7 +58,7 @@ export function describeJobTitle(job: TransferJob): string {
     case 'cancelled':
       return `Stopped ${progressive.toLowerCase()} ${subject}`;
     case 'undone':
-      return `${infinitive} undone`;
+      return job.error ? `Couldn’t undo ${progressive.toLowerCase()} ${subject}` : `${infinitive} undone`;
     default:
       return `${progressive} ${subject}`;
   }
@@ -93,28 +93,27 @@ export function describeJobAmount(job: TransferJob): string | null {
   return `${formatInteger(job.filesDone)} of ${formatInteger(job.filesTotal)}`;
 }
 
-/** `38 MB/s · 21 s left`. */
-export function describeJobSpeed({
-  state,
-  bytesPerSecond,
-  bytesDone,
-  bytesTotal,
-}: TransferJob): string | null {
-  if (state !== 'running' || !bytesPerSecond) return null;
-  const remainingSecondCount = (bytesTotal - bytesDone) / bytesPerSecond;
-  return joinDetails(`${formatByteSize(bytesPerSecond)}/s`, `${formatDuration(remainingSecondCount)} left`);
+export function describeJobSpeed({ bytesPerSecond }: TransferJob): string | null {
+  return bytesPerSecond ? `${formatByteSize(bytesPerSecond)}/s` : null;
+}
+
+export function describeRemainingTime({ bytesPerSecond, bytesDone, bytesTotal }: TransferJob): string | null {
+  return bytesPerSecond ? `${formatDuration((bytesTotal - bytesDone) / bytesPerSecond)} left` : null;
 }
 
 /** The line below a job's title: its progress while it is active, and its result afterwards. */
-export function describeJobStatus(job: TransferJob): string {
+export function describeJobStatus(job: TransferJob, { includesSpeed = true } = {}): string {
   if (job.isUndoing) return 'Undoing…';
   if (!isJobActive(job)) return describeJobResult(job);
-  return describeJobWait(job) ?? joinDetails(describeJobAmount(job), describeJobSpeed(job));
+  return (
+    describeJobWait(job) ??
+    joinDetails(describeJobAmount(job), includesSpeed && describeJobSpeed(job), describeRemainingTime(job))
+  );
 }
 
 /** `14 files · 1 skipped as unsafe`, or the cause of a failure. */
 function describeJobResult(job: TransferJob): string {
-  if (job.state === 'failed') return describeErrorCode(job.error ?? 'unknown').title;
+  if (job.error) return describeErrorCode(job.error).title;
 
   const outcomeSummary = summarizeOutcomes(job);
   if (job.state === 'undone') return joinDetails(describeItems(job.sources), outcomeSummary);

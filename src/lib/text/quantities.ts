@@ -36,6 +36,11 @@ export function formatDuration(secondCount: number): string {
     : `${Math.floor(minuteCount / 60)} h ${minuteCount % 60} min`;
 }
 
+/** Makes a short phrase move to the next line as a whole. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 /** Joins the parts that are present with a middle dot. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

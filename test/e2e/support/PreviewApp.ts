@@ -137,7 +137,7 @@ export class PreviewApp {
 
   async chooseView(paneId: PaneId, option: string) {
     await this.tapButton('Sort and view', this.getPane(paneId));
-    await this.tapControl('radio', option);
+    await this.page.getByLabel(option, { exact: true }).tap();
   }
 
   /** A long press is defined by its duration. The page's timer fires after the gesture's own. */
