@@ -13,12 +13,15 @@ import { createExternalApps } from './createExternalApps';
 import { createJournalStore } from './createJournalStore';
 import { createNetworkMonitor } from './createNetworkMonitor';
 import { httpTransport } from './httpTransport';
+import { trackEngineUsage } from './trackEngineUsage';
 import { CacheProvider } from './volumes/CacheProvider';
 import { localStorageAccess } from './volumes/localStorageAccess';
 
 export function createAndroidPlatform(): DevicePlatform {
   const cacheVolume = new CacheProvider();
   const network = createNetworkMonitor();
+  const webViewEngine = createWebViewEngine();
+  const archiveEngineHost = trackEngineUsage(webViewEngine.archiveEngineHost);
 
   return {
     appVersion: nativeApplicationVersion ?? '',
@@ -32,8 +35,9 @@ export function createAndroidPlatform(): DevicePlatform {
     createRemoteProvider: (connection, readSecret) =>
       createRemoteProvider(connection, readSecret, { transport: httpTransport, network, cacheVolume }),
     externalApps: createExternalApps(),
-    backgroundService: createBackgroundService(),
-    ...createWebViewEngine(),
+    backgroundService: createBackgroundService(archiveEngineHost),
+    archiveEngineHost,
+    ArchiveEngineView: webViewEngine.ArchiveEngineView,
     subscribeToForeground: (listener) => subscribeToAppState('active', listener),
     subscribeToBackButton(handler) {
       const subscription = BackHandler.addEventListener('hardwareBackPress', handler);

@@ -11,11 +11,12 @@ import { fakePermissions } from '../../test/fakes/native/permissionsModule';
 import { createBackgroundService, START_DELAY_MS } from './createBackgroundService';
 
 const NOTIFICATION = { title: 'Copying 3 items', description: 'a.jpg', progress: 0.25 };
+const IDLE_ENGINE = { isUsedSince: () => false };
 
 const advanceSeconds = (secondCount: number) => jest.advanceTimersByTimeAsync(secondCount * 1000);
 
 async function startService(notification = NOTIFICATION) {
-  const service = createBackgroundService();
+  const service = createBackgroundService(IDLE_ENGINE);
   service.showProgress(notification);
   await jest.advanceTimersByTimeAsync(START_DELAY_MS + SERVICE_START_DELAY_MS);
   return service;
@@ -47,7 +48,7 @@ describe('lifecycle', () => {
   });
 
   it('does not start for a job that ends at once', async () => {
-    const service = createBackgroundService();
+    const service = createBackgroundService(IDLE_ENGINE);
 
     service.showProgress(NOTIFICATION);
     service.stop();
@@ -57,7 +58,7 @@ describe('lifecycle', () => {
   });
 
   it('starts without a timer when the user leaves right after starting a job', async () => {
-    createBackgroundService().showProgress(NOTIFICATION);
+    createBackgroundService(IDLE_ENGINE).showProgress(NOTIFICATION);
 
     setAppState('background');
     await advanceSeconds(0);
@@ -66,7 +67,7 @@ describe('lifecycle', () => {
   });
 
   it('waits for startForeground when the job ends while the service starts', async () => {
-    const service = createBackgroundService();
+    const service = createBackgroundService(IDLE_ENGINE);
     service.showProgress(NOTIFICATION);
     await jest.advanceTimersByTimeAsync(START_DELAY_MS);
 

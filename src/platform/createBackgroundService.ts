@@ -1,13 +1,16 @@
 import { AppState, PermissionsAndroid } from 'react-native';
 import BackgroundActions from 'react-native-background-actions';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { delay } from '@/lib/async/delay';
 import { waitAtMost } from '@/lib/async/waitAtMost';
 import type { BackgroundService, ProgressNotification } from '@/lib/device/BackgroundService';
 
 import { waitForAppState } from './appState';
+import { createScreenWakeLock } from './createScreenWakeLock';
 import { isAtLeastAndroid } from './isAtLeastAndroid';
 import { runForegroundService } from './runForegroundService';
+import type { EngineUsage } from './trackEngineUsage';
 
 /** A job that ends sooner, such as a rename, starts no service and so flashes no notification. */
 export const START_DELAY_MS = 500;
@@ -19,16 +22,26 @@ const RESTART_DELAY_MS = 250;
 const PERMISSION_PROMPT_DELAY_MS = 3000;
 /** After 6 hours, Android 15 stops the service without telling JS, and an update would orphan its notification. */
 const MAX_SERVICE_DURATION_MS = 355 * 60_000;
+/** Limits how long an archive job that waits for the network keeps the screen on. */
+const ENGINE_IDLE_TIMEOUT_MS = 15 * 60_000;
 const PROGRESS_STEP_COUNT = 1000;
+const ENGINE_SUSPENDED_DESCRIPTION = 'Open Bifold to continue with the archive';
 
-export function createBackgroundService(): BackgroundService {
+/**
+ * The archive engine receives no message while the activity is paused. So while a job uses the engine, the
+ * service keeps the screen on, and in the background its notification asks the user to return.
+ */
+export function createBackgroundService(engine: EngineUsage): BackgroundService {
+  const screenWakeLock = createScreenWakeLock();
   let requestedNotification: ProgressNotification | null = null;
   let postedNotification: ProgressNotification | null = null;
   let isSupervising = false;
+  let firstJobStartedAt = 0;
   let hasRequestedPermission = false;
 
   async function superviseService(): Promise<void> {
     isSupervising = true;
+    firstJobStartedAt = Date.now();
     // Timers stop when the user leaves, so that ends the delay. Android still allows a start at that moment.
     if (AppState.currentState === 'active') await waitAtMost(waitForAppState('background'), START_DELAY_MS);
     while (requestedNotification) {
@@ -45,12 +58,25 @@ export function createBackgroundService(): BackgroundService {
     postedNotification = null;
     while (requestedNotification && Date.now() - startedAt < maxDurationMs) {
       if (Date.now() - startedAt >= PERMISSION_PROMPT_DELAY_MS) requestPermissionOnce().catch(logFailure);
-      if (requestedNotification !== postedNotification) {
-        postedNotification = requestedNotification;
-        await postNotification(postedNotification).catch(logFailure);
-      }
+      await updateNotification(requestedNotification).catch(logFailure);
+      await screenWakeLock.setHeld(isEngineBusy()).catch(logFailure);
       await delay(UPDATE_INTERVAL_MS);
     }
+    await screenWakeLock.setHeld(false).catch(logFailure);
+  }
+
+  function isEngineBusy(): boolean {
+    return engine.isUsedSince(Math.max(firstJobStartedAt, Date.now() - ENGINE_IDLE_TIMEOUT_MS));
+  }
+
+  async function updateNotification(notification: ProgressNotification): Promise<void> {
+    const isEngineSuspended = AppState.currentState !== 'active' && engine.isUsedSince(firstJobStartedAt);
+    const nextNotification = isEngineSuspended
+      ? { ...notification, description: ENGINE_SUSPENDED_DESCRIPTION }
+      : notification;
+    if (shallow(nextNotification, postedNotification)) return;
+    postedNotification = nextNotification;
+    await postNotification(nextNotification);
   }
 
   async function requestPermissionOnce(): Promise<void> {
@@ -85,5 +111,5 @@ function postNotification({ title, description, progress }: ProgressNotification
 }
 
 function logFailure(error: unknown): void {
-  console.warn('The progress notification failed; the service continues without it.', error);
+  console.warn('The notification or the screen wake lock failed; the service continues without it.', error);
 }

@@ -5,6 +5,7 @@ import { expoFileSystemModule } from './expoFileSystemModule';
 import { APPLICATION_ID } from './fakeDevice';
 import { createNativeError } from './fakeErrors';
 import { statFile } from './javaFile';
+import { keepAwakeModule } from './keepAwakeModule';
 
 const ONLINE_STATE = { isConnected: true, isInternetReachable: true };
 
@@ -28,6 +29,8 @@ export const EXPO_MODULES = {
   FileSystem: expoFileSystemModule,
 
   ExpoFetchModule: expoFetchModule,
+
+  ExpoKeepAwake: keepAwakeModule,
 
   ExpoApplication: { applicationId: APPLICATION_ID, nativeApplicationVersion: '1.0.0' },
 

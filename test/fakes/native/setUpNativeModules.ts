@@ -13,6 +13,7 @@ import { EXPO_MODULES, resetExpoModules } from './expoModules';
 import { fakeDevice, resetFakeDevice } from './fakeDevice';
 import { resetFakeServer } from './fakeServer';
 import { fileAccessModule } from './fileAccessModule';
+import { resetFakeScreen } from './keepAwakeModule';
 import { permissionsModule, resetFakePermissions } from './permissionsModule';
 import { reactNativeFsModule } from './reactNativeFsModule';
 
@@ -48,6 +49,7 @@ beforeEach(async () => {
   resetFakeDevice(fs.mkdtempSync(path.join(os.tmpdir(), 'bifold-device-')));
   resetFakeActivities();
   resetFakePermissions();
+  resetFakeScreen();
   resetFakeServer();
   resetFakeService();
   resetExpoModules();
