@@ -73,6 +73,7 @@ it.each([
   ['android:requestLegacyExternalStorage', 'true'],
   ['android:networkSecurityConfig', '@xml/network_security_config'],
   ['android:allowBackup', 'false'],
+  ['android:supportsRtl', 'false'],
 ])('sets %s to %s', (attributeName, expectedValue) => {
   expect(readManifest().application[attributeName]).toBe(expectedValue);
 });
@@ -116,6 +117,13 @@ it("draws the logo's two panes in white as the notification icon", () => {
   const whitePath = { 'android:fillColor': '#FFFFFF', 'android:pathData': expect.stringMatching(/^M.+z$/) };
 
   expect(readResource('drawable/notification_icon.xml').vector.group.path).toEqual([whitePath, whitePath]);
+});
+
+it("uses the primary colour as the theme's accent", () => {
+  const appTheme = readResource('values/styles.xml').resources.style.find(({ name }) => name === 'AppTheme');
+
+  expect(appTheme.item).toContainEqual({ name: 'colorAccent', '#text': '@color/colorPrimary' });
+  expect(readAppFile('src/main/res/values/colors.xml')).toContain('"colorPrimary">#D9500B<');
 });
 
 it('keeps the class names from which Expo derives error codes', () => {
