@@ -14,6 +14,7 @@ import { createDevApi } from './browser/createDevApi';
 import { DeviceControls } from './browser/DeviceControls';
 import { enableTouchDragging } from './browser/enableTouchDragging';
 import { FileViewer } from './browser/FileViewer';
+import { ignoreSvgAttributeWarning } from './browser/ignoreSvgAttributeWarning';
 import { suppressClickAfterLongPress } from './browser/suppressClickAfterLongPress';
 import { FakeDevice } from './device/FakeDevice';
 import { saveSampleConnections } from './device/sampleConnections';
@@ -58,6 +59,7 @@ function Preview(): ReactElement {
 }
 
 enableTouchDragging();
+ignoreSvgAttributeWarning();
 suppressClickAfterLongPress();
 window.addEventListener('keydown', pressBackOnEscape, { capture: true });
 window.bifoldDev = createDevApi(device, prepareDevice(), startApp);

@@ -1,4 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
+import { NavigationBar } from 'expo-navigation-bar';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
@@ -33,6 +34,7 @@ export function AppShell(): ReactElement {
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.background }]}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
+      <NavigationBar style={theme.dark ? 'light' : 'dark'} />
       <ColorsContext value={theme.colors}>
         <KeyboardProvider>
           <PaperProvider theme={{ ...theme, animation }}>

@@ -32,7 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     : [styles.bottomBar, { paddingBottom: insets.bottom }];
 
   return (
-    <View role="tablist" style={barStyle}>
+    <View role="tablist" collapsable={false} style={barStyle}>
       {TABS.map(({ name, icon, selectedIcon }) => {
         const isSelected = state.routeNames[state.index] === name;
         const hasBadge = name === 'Jobs' && activeJobCount > 0;

@@ -31,7 +31,7 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
   }
 
   return (
-    <Screen>
+    <Screen avoidsKeyboard>
       <SearchBar
         query={criteria.query}
         placeholder={`Search in ${directoryName}`}

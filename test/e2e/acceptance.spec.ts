@@ -1,7 +1,11 @@
-import { WRONG_SECRET } from '../../dev/testLogins';
+import { CLOUD_LOGIN, WRONG_SECRET } from '../../dev/testLogins';
 import { create7z, createTarGz } from '../fakes/archives/archiveFixtures';
+import { FAKE_BUCKET_NAME, FakeS3Server } from '../fakes/http/FakeS3Server';
 import { expect, test } from './support/fixtures';
 import type { PreviewApp } from './support/PreviewApp';
+import { routeToFakeServer } from './support/routeToFakeServer';
+
+const ENDPOINT = 'https://s3.test';
 
 async function pasteReceiptsInPaneB(app: PreviewApp) {
   await app.openDirectory('A', 'Download');
@@ -176,11 +180,18 @@ test('acceptance 11: Offline transfer', async ({ app }) => {
   await expect.poll(() => app.listFiles('/Music', 'share')).toEqual(await app.listFiles('/Music'));
 });
 
-test('acceptance 12: Bad connection', async ({ app, page, minio }) => {
+test('acceptance 12: Bad connection', async ({ app, page }) => {
+  await routeToFakeServer(page, ENDPOINT, new FakeS3Server().handleRequest);
   const readStorage = () => page.evaluate(() => ({ ...localStorage }));
   const expectedStorage = await readStorage();
 
-  await app.submitConnection('A', { ...minio.connection, secret: WRONG_SECRET });
+  await app.submitConnection('A', {
+    ...CLOUD_LOGIN,
+    kind: 'cloud',
+    endpoint: ENDPOINT,
+    container: FAKE_BUCKET_NAME,
+    secret: WRONG_SECRET,
+  });
 
   await expect(app.getText('Access denied')).toBeVisible();
   expect(await readStorage()).toEqual(expectedStorage);

@@ -1,3 +1,4 @@
+import { WRONG_SECRET } from '../../dev/testLogins';
 import { readFileBytes, writeFileTree } from '../../dev/volumes/fileTrees';
 import { connectToServer } from '../servers/support/serverVolumes';
 import { expect, test } from './support/fixtures';
@@ -41,4 +42,10 @@ test('recovers an older version from MinIO', async ({ app, minio }) => {
 
   await expect(app.jobStrip).toContainText('Copied notes.txt');
   expect(atob(await app.device.readFile('internal', '/notes.txt'))).toBe('first draft');
+});
+
+test('shows "Access denied" for a secret that MinIO rejects', async ({ app, minio }) => {
+  await app.submitConnection('A', { ...minio.connection, secret: WRONG_SECRET });
+
+  await expect(app.getText('Access denied')).toBeVisible();
 });

@@ -43,7 +43,7 @@ export function ConnectionFormFields({
 
   return (
     <View style={styles.fields}>
-      <View role="radiogroup" aria-label="Type" style={[styles.row, styles.kinds]}>
+      <View role="radiogroup" collapsable={false} aria-label="Type" style={[styles.row, styles.kinds]}>
         {kinds.map((kind) => (
           <Tile
             key={kind}

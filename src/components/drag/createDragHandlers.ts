@@ -1,4 +1,5 @@
 import { playHapticTick } from '@/components/ui/playHapticTick';
+import { LONG_PRESS_DURATION_MS } from '@/constants/layout';
 import { pickLocation } from '@/lib/files/locations';
 import type { AppServices } from '@/stores/AppServices';
 import { addToSelection, getPaneSelection } from '@/stores/commands/selectionCommands';
@@ -10,8 +11,10 @@ import { findItemAt, type ListRefs } from './listGeometry';
 
 /** A long press that moves less than this many dp only selects. */
 const DRAG_START_DISTANCE = 16;
+const SCROLL_TOUCH_WINDOW_MS = LONG_PRESS_DURATION_MS + 100;
 
 interface DragHandlers {
+  handleScrollStart(): void;
   handleHold(point: Point): void;
   handleMove(point: Point): void;
   handleRelease(isCanceled: boolean): void;
@@ -22,6 +25,7 @@ export function createDragHandlers(services: AppServices, paneId: PaneId, listRe
   const { drag, panes } = services;
   let holdPoint: Point | null = null;
   let isDragging = false;
+  let scrollStartedAt = -Infinity;
 
   function startDrag(): void {
     const selection = getPaneSelection(services, paneId);
@@ -31,8 +35,13 @@ export function createDragHandlers(services: AppServices, paneId: PaneId, listRe
   }
 
   return {
+    handleScrollStart() {
+      scrollStartedAt = Date.now();
+    },
     handleHold(point) {
-      const item = findItemAt(listRefs, point);
+      // A touch that stops a fling starts a scroll, and does not cancel the gesture.
+      const isScrollTouch = Date.now() - scrollStartedAt < SCROLL_TOUCH_WINDOW_MS;
+      const item = isScrollTouch ? null : findItemAt(listRefs, point);
       holdPoint = item && point;
       if (item && addToSelection(services, paneId, item)) playHapticTick();
     },

@@ -15,10 +15,13 @@ import { createEdgeScroller, findItemAt, type ListRefs } from './listGeometry';
  * it survives the recycling of the row that it began on. It fails when the finger moves before the long
  * press, which leaves scrolling to the list.
  */
-export function useListDrag(paneId: PaneId, listRefs: ListRefs): PanGesture {
+export function useListDrag(
+  paneId: PaneId,
+  listRefs: ListRefs,
+): { dragGesture: PanGesture; handleScrollStart(): void } {
   const services = useServices();
   const pointer = use(DragPointerContext);
-  const { handleHold, handleMove, handleRelease } = useMemo(
+  const { handleHold, handleMove, handleRelease, handleScrollStart } = useMemo(
     () => createDragHandlers(services, paneId, listRefs),
     [services, paneId, listRefs],
   );
@@ -38,7 +41,7 @@ export function useListDrag(paneId: PaneId, listRefs: ListRefs): PanGesture {
 
   useEffect(() => () => handleRelease(true), [handleRelease]);
 
-  return usePanGesture({
+  const dragGesture = usePanGesture({
     testID: `drag-${paneId}`,
     activateAfterLongPress: LONG_PRESS_DURATION_MS,
     maxPointers: 1,
@@ -54,4 +57,5 @@ export function useListDrag(paneId: PaneId, listRefs: ListRefs): PanGesture {
       scheduleOnRN(handleRelease, event.canceled);
     },
   });
+  return { dragGesture, handleScrollStart };
 }

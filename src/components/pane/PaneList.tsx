@@ -34,7 +34,7 @@ export function PaneList({ paneId, items, isGrid, bottomInset }: PaneListProps):
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [listRefs] = useState<ListRefs>(() => ({ frameRef: createRef(), listRef: createRef() }));
   const { frameRef, listRef } = listRefs;
-  const dragGesture = useListDrag(paneId, listRefs);
+  const { dragGesture, handleScrollStart } = useListDrag(paneId, listRefs);
   const scrollProps = useScrollPosition(paneId, items, listRef);
 
   function handleRefresh(): void {
@@ -61,6 +61,7 @@ export function PaneList({ paneId, items, isGrid, bottomInset }: PaneListProps):
           {...scrollProps}
           ref={listRef}
           data={items}
+          onScrollBeginDrag={handleScrollStart}
           numColumns={isGrid ? gridColumnCount : 1}
           renderItem={renderItem}
           keyExtractor={getItemKey}

@@ -36,7 +36,7 @@ export function BarTitle({ isCompact = false }: { isCompact?: boolean }): ReactE
       <View style={styles.summary}>
         <AppText
           role="heading"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           aria-label={`${countText} selected`}
           variant="barTitle"
           numberOfLines={1}

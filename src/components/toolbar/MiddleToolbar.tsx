@@ -8,7 +8,7 @@ import { useItemActions } from './useItemActions';
 /** Between the stacked panes, within a thumb's reach of both. */
 export function MiddleToolbar(): ReactElement {
   return (
-    <View role="toolbar" style={[barStyles.bar, styles.bar]}>
+    <View role="toolbar" collapsable={false} style={[barStyles.bar, styles.bar]}>
       {useItemActions().map((action) => (
         <ToolbarButton key={action.label} action={action} style={styles.button} />
       ))}

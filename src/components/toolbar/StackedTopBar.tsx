@@ -17,7 +17,7 @@ export function StackedTopBar(): ReactElement {
   const barActions = isSelecting ? [selectAllAction, detailsAction] : paneActions;
 
   return (
-    <View role="toolbar" style={barStyles.bar}>
+    <View role="toolbar" collapsable={false} style={barStyles.bar}>
       <BarTitle />
       {barActions.map((action) => (
         <IconAction key={action.label} {...action} />

@@ -26,7 +26,7 @@ export function WideTopBar(): ReactElement {
   if (!hasPaneActions) displacedActions.push(...paneActions);
 
   return (
-    <View role="toolbar" style={barStyles.bar}>
+    <View role="toolbar" collapsable={false} style={barStyles.bar}>
       <BarTitle isCompact={!hasFullTitle} />
       {barActions.map((action) => (
         <ToolbarButton

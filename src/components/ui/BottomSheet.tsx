@@ -61,7 +61,7 @@ export function BottomSheet({
       visible={isVisible}
       onDismiss={closeOverlay}
       overlayAccessibilityLabel="Close sheet"
-      style={styles.modal}
+      style={[styles.modal, { marginLeft: insets.left, marginRight: insets.right }]}
       contentContainerStyle={[styles.container, isFullHeight && styles.fullHeight]}
     >
       <Animated.View

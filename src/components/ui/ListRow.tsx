@@ -48,7 +48,7 @@ export function ListRow({
 
   if (!onPress) {
     return (
-      <View {...accessibilityProps} style={[styles.row, style]}>
+      <View {...accessibilityProps} collapsable={false} style={[styles.row, style]}>
         {content}
       </View>
     );

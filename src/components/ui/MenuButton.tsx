@@ -1,6 +1,7 @@
 import { Fragment, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Menu, TouchableRipple } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ColorRole } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, RADII } from '@/constants/layout';
@@ -27,6 +28,7 @@ interface MenuButtonProps {
 
 export function MenuButton({ icon, label, color, getSections }: MenuButtonProps): ReactElement {
   const colors = useColors();
+  const insets = useSafeAreaInsets();
   const [sections, setSections] = useState<MenuAction[][] | null>(null);
   const closeMenu = () => setSections(null);
   // Paper's own Back handler closes the menu but does not consume the press.
@@ -42,12 +44,13 @@ export function MenuButton({ icon, label, color, getSections }: MenuButtonProps)
       />
       {sections && (
         <View style={styles.anchorFrame}>
-          {/* Edge to edge, window coordinates already include the status bar. */}
+          {/* Edge to edge, window coordinates include both system bars, which Paper does not expect. */}
           <Menu
             visible
             statusBarHeight={0}
             anchor={<View style={styles.anchor} />}
             onDismiss={closeMenu}
+            style={{ paddingBottom: insets.bottom }}
             contentStyle={[styles.menu, { backgroundColor: colors.floatingSurface }]}
           >
             {sections.map((section, sectionIndex) => (

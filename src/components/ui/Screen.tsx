@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { CONTENT_MAX_WIDTH } from '@/constants/layout';
 import { useScreenPadding } from '@/hooks/useScreenPadding';
@@ -7,20 +8,29 @@ import { useScreenPadding } from '@/hooks/useScreenPadding';
 import { MessageSnackbar } from './MessageSnackbar';
 
 /** A single-column page: clear of the system bars, centred on a wide window, with the snackbar at its bottom. */
-export function Screen({ children }: { children: ReactNode }): ReactElement {
+export function Screen({
+  avoidsKeyboard = false,
+  children,
+}: {
+  avoidsKeyboard?: boolean;
+  children: ReactNode;
+}): ReactElement {
   return (
-    <View style={[styles.screen, useScreenPadding()]}>
-      <View style={styles.column}>
-        {children}
-        <View style={styles.snackbar}>
-          <MessageSnackbar />
+    <KeyboardAvoidingView enabled={avoidsKeyboard} behavior="padding" style={styles.fill}>
+      <View style={[styles.screen, useScreenPadding()]}>
+        <View style={styles.column}>
+          {children}
+          <View style={styles.snackbar}>
+            <MessageSnackbar />
+          </View>
         </View>
       </View>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   screen: { flex: 1, alignItems: 'center' },
   column: { flex: 1, width: '100%', maxWidth: CONTENT_MAX_WIDTH },
   snackbar: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },

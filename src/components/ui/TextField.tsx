@@ -85,7 +85,7 @@ export function TextField<Values extends FieldValues, Output>({
       />
       {note && (
         <AppText
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="note"
           color={error?.message ? 'error' : 'onSurfaceVariant'}
           style={styles.note}

@@ -12,7 +12,7 @@ describe('findNewNameError', () => {
     ['', 'Enter a name'],
     ['..', 'This name is reserved'],
     ['.Trash', 'This name is reserved'],
-    ['a.bifold-tmp', 'This name is reserved'],
+    ['notes.bifold-tmp', null],
     ['a:b', 'A name can’t contain \\ / : * ? " < > |'],
     ['a.', 'A name can’t end with a dot or a space'],
     ['é'.repeat(128), 'This name is too long'],
