@@ -2,8 +2,8 @@ import { concatenateChunks } from '@/lib/volumes/chunks';
 
 import { BLOCK_BYTE_COUNT, type ByteSource } from './ByteSource';
 
-const READ_AHEAD_BLOCK_COUNT = 6;
-const MAX_CACHED_BLOCK_COUNT = 32;
+const READ_AHEAD_BLOCK_COUNT = 4;
+const MAX_CACHED_BLOCK_COUNT = 24;
 
 /** Turns a decoder's many small reads into few requests, and reads ahead once access is sequential. */
 export function createCachedSource(source: ByteSource): ByteSource {

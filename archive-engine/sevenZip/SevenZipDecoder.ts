@@ -1,7 +1,6 @@
 import pLimit from 'p-limit';
 
 import type { ArchiveEntry } from '@/lib/archives/ArchiveEntry';
-import { ArchiveError } from '@/lib/archives/ArchiveError';
 import { MEBIBYTE } from '@/lib/archives/archiveLimits';
 import { sumSizes } from '@/lib/files/sumSizes';
 import type { ByteRange } from '@/lib/volumes/VolumeProvider';

@@ -14,7 +14,7 @@ const BATCH_BYTE_COUNT = MEBIBYTE / 2;
 const BATCH_PART_COUNT = 512;
 
 /** React Native delivers a message to a WebView on the next frame, so one pull at a time would idle. */
-const PENDING_BATCH_COUNT = 6;
+const PENDING_BATCH_COUNT = 4;
 
 export async function* packBatches(items: AsyncIterable<StreamItem>): AsyncGenerator<Batch, undefined> {
   let parts: Batch['parts'] = [];
