@@ -80,11 +80,14 @@ export class FakeCloudProvider implements VolumeProvider {
   }
 
   async write(path: string, content: FileContent, options: WriteOptions = {}): Promise<WriteResult> {
-    return this.putObject(path, await collectBytes(receiveChunks(path, content, options)));
+    const bytes = await collectBytes(receiveChunks(path, content, options));
+    if (options.isExclusive) this.assertUnused(path);
+    return this.putObject(path, bytes);
   }
 
   async copy(item: FileItem, newPath: string, options?: WriteOptions): Promise<WriteResult> {
     options?.signal?.throwIfAborted();
+    if (options?.isExclusive) this.assertUnused(newPath);
     return this.putObject(newPath, this.getBytes(item));
   }
 

@@ -39,6 +39,11 @@ export interface WriteOptions extends CallOptions {
   /** Receives the total written so far. It goes back down when a whole file is retried. */
   onProgress?: (writtenByteCount: number) => void;
   /**
+   * Makes an atomic write reject with `alreadyExists` instead of replacing a file, where the server can check
+   * that. The file can be this call's own, stored by an attempt whose reply was lost.
+   */
+  isExclusive?: boolean;
+  /**
    * Runs one repeatable request of a longer write. A job passes a function that waits out a connectivity
    * error and calls `sendRequest` again, so that finished parts are not sent twice.
    */

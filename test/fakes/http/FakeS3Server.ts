@@ -79,8 +79,9 @@ export class FakeS3Server {
   private async routeRequest(request: Request, serverTime: number) {
     const { region } = this.options;
     const errorCode = findSignatureError(request, region, serverTime);
-    if (errorCode === 'AuthorizationHeaderMalformed')
+    if (errorCode === 'AuthorizationHeaderMalformed') {
       return createErrorResponse(400, errorCode, { Region: region });
+    }
     if (errorCode) return createErrorResponse(403, errorCode);
 
     const { bucket, key, query } = parseTarget(request.url);
@@ -90,6 +91,9 @@ export class FakeS3Server {
 
     const uploadId = query.get('uploadId');
     if (uploadId !== null && !this.uploadsById.has(uploadId)) return createErrorResponse(404, 'NoSuchUpload');
+    if (request.headers.get('if-none-match') === '*' && this.getHistory(key)[0]?.isDeleteMarker === false) {
+      return createErrorResponse(412, 'PreconditionFailed');
+    }
     if (request.method === 'PUT') return this.handlePut(request);
     if (request.method === 'POST') return this.completeUpload(uploadId);
     if (request.method !== 'DELETE') return this.readObject(request);
@@ -119,8 +123,9 @@ export class FakeS3Server {
       ({ versionId }) => versionId === (query.get('versionId') ?? versionId),
     );
     if (!version || version.isDeleteMarker) return createErrorResponse(404, 'NoSuchKey');
-    if ((request.headers.get('if-match') ?? version.etag) !== version.etag)
+    if ((request.headers.get('if-match') ?? version.etag) !== version.etag) {
       return createErrorResponse(412, 'PreconditionFailed');
+    }
     return createContentResponse(request, version, version.storedHeaders);
   }
 

@@ -37,6 +37,8 @@ const MAX_CLOCK_SKEW_MS = 5 * 60_000;
 /** Sends signed requests to one bucket, and learns its addressing, region and clock from the replies. */
 export class S3Client {
   readonly bucket: string;
+  /** False once the server has answered `If-None-Match` with NotImplemented. */
+  acceptsConditionalWrites = true;
   private readonly httpClient: HttpClient;
   private readonly signer = new RequestSigner();
   private readonly pathStylePrefix: string;

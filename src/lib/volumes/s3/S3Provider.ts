@@ -94,8 +94,9 @@ export class S3Provider implements VolumeProvider {
   }
 
   async rename(item: FileItem, newPath: string, options?: CallOptions): Promise<WriteResult> {
-    if (item.isDir)
+    if (item.isDir) {
       throw new VolumeError('unsupported', `S3 cannot rename the directory at path=${item.path}`);
+    }
     if (await this.stat({ path: newPath }, options)) {
       throw new VolumeError('alreadyExists', `An item exists at newPath=${newPath}`);
     }

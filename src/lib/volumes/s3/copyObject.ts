@@ -4,6 +4,7 @@ import { encodeComponent, encodePath } from '../http/percentEncoding';
 import { sendResumable } from '../http/sendResumable';
 import { MAX_PART_COUNT, readRevision, runMultipartUpload, type WriteTarget } from './multipartUpload';
 import type { ObjectRevision } from './remoteIds';
+import { sendCreatingRequest } from './sendCreatingRequest';
 
 export interface CopySource extends ObjectRevision {
   key: string;
@@ -21,13 +22,12 @@ export async function copyObject(target: WriteTarget, source: CopySource): Promi
   if (source.size > COPY_PART_BYTE_COUNT) return copyInParts(target, source);
 
   const { client, key, options } = target;
-  const request = {
-    headers: createSourceHeaders(client.bucket, source),
-    serverCopyByteCount: source.size,
-    signal: options.signal,
-  };
-  const revision = await sendResumable(options, async () =>
-    readRevision(await client.send('PUT', key, request), 'CopyObjectResult'),
+  const request = { serverCopyByteCount: source.size, signal: options.signal };
+  const revision = await sendResumable(options, () =>
+    sendCreatingRequest(target, async (conditionHeaders) => {
+      const headers = { ...createSourceHeaders(client.bucket, source), ...conditionHeaders };
+      return readRevision(await client.send('PUT', key, { ...request, headers }), 'CopyObjectResult');
+    }),
   );
   options.onProgress?.(source.size);
   return revision;

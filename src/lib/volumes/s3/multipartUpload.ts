@@ -9,6 +9,7 @@ import { hasVolumeErrorCode, VolumeError } from '../VolumeError';
 import type { CallOptions, WriteOptions } from '../VolumeProvider';
 import { type ObjectRevision, unquoteEtag } from './remoteIds';
 import { parseResult, type S3Client, type S3RequestOptions } from './S3Client';
+import { sendCreatingRequest } from './sendCreatingRequest';
 
 /** The object that an upload or a copy creates. */
 export interface WriteTarget {
@@ -62,8 +63,9 @@ export async function abortUploadsOfKey(client: S3Client, key: string, options?:
   const response = await client.send('GET', '', { ...options, query: { uploads: '', prefix: key } });
   for (const upload of findElements(parseResult(response, 'ListMultipartUploadsResult'), 'Upload')) {
     const uploadId = getText(upload, 'UploadId');
-    if (getText(upload, 'Key') === key && uploadId !== '')
+    if (getText(upload, 'Key') === key && uploadId !== '') {
       await client.deleteIfPresent(key, { uploadId }, options);
+    }
   }
 }
 
@@ -81,8 +83,9 @@ async function sendParts<Part>(
   source: PartSource<Part>,
 ): Promise<StoredPart[]> {
   async function sendPart(part: Part, index: number, signal: AbortSignal): Promise<StoredPart> {
-    if (index === MAX_PART_COUNT)
+    if (index === MAX_PART_COUNT) {
       throw new VolumeError('fileTooLarge', `key=${key} exceeds ${MAX_PART_COUNT} parts`);
+    }
     const query = { uploadId, partNumber: String(index + 1) };
     return sendResumable(options, () => source.sendPart(part, { query, signal }));
   }
@@ -99,27 +102,30 @@ async function sendParts<Part>(
 }
 
 async function completeUpload(
-  { client, key, options }: WriteTarget,
+  target: WriteTarget,
   uploadId: string,
   parts: StoredPart[],
 ): Promise<ObjectRevision> {
+  const { client, key, options } = target;
   const { signal } = options;
   const partElements = parts.map(
     ({ etag }, index) =>
       `<Part><PartNumber>${index + 1}</PartNumber><ETag>${escapeXmlText(etag)}</ETag></Part>`,
   );
   try {
-    const response = await client.send('POST', key, {
-      query: { uploadId },
-      headers: { 'content-type': 'application/xml' },
-      body: `<CompleteMultipartUpload>${partElements.join('')}</CompleteMultipartUpload>`,
-      serverCopyByteCount: parts.reduce((byteCount, part) => byteCount + part.byteCount, 0),
-      signal,
+    return await sendCreatingRequest(target, async (conditionHeaders) => {
+      const response = await client.send('POST', key, {
+        query: { uploadId },
+        headers: { 'content-type': 'application/xml', ...conditionHeaders },
+        body: `<CompleteMultipartUpload>${partElements.join('')}</CompleteMultipartUpload>`,
+        serverCopyByteCount: parts.reduce((byteCount, part) => byteCount + part.byteCount, 0),
+        signal,
+      });
+      return readRevision(response, 'CompleteMultipartUploadResult');
     });
-    return readRevision(response, 'CompleteMultipartUploadResult');
   } catch (error) {
-    if (!hasVolumeErrorCode(error, 'notFound')) throw error;
-    // NoSuchUpload is also the answer when an earlier attempt succeeded and its reply was lost.
+    if (!hasVolumeErrorCode(error, 'notFound', 'alreadyExists')) throw error;
+    // Either is also the answer when an earlier attempt succeeded and its reply was lost.
     const revision = readRevision(await client.send('HEAD', key, { signal }));
     if (unquoteEtag(revision.etag) !== computeMultipartEtag(parts)) throw error;
     return revision;

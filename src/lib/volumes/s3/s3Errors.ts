@@ -18,6 +18,7 @@ const CODES_BY_S3_CODE: Record<string, VolumeErrorCode> = {
   InvalidBucketName: 'containerNotFound',
   KeyTooLongError: 'invalidName',
   NoSuchBucket: 'containerNotFound',
+  NotImplemented: 'unsupported',
   PermanentRedirect: 'crossOriginRedirect',
   QuotaExceeded: 'diskFull',
   RequestTimeout: 'timeout',

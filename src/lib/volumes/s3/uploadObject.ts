@@ -5,6 +5,7 @@ import { VolumeError } from '../VolumeError';
 import type { FileContent } from '../VolumeProvider';
 import { MAX_PART_COUNT, readRevision, runMultipartUpload, type WriteTarget } from './multipartUpload';
 import type { ObjectRevision } from './remoteIds';
+import { sendCreatingRequest } from './sendCreatingRequest';
 
 /** The smallest part that S3 accepts. */
 export const MIN_PART_BYTE_COUNT = 5 * 1024 * 1024;
@@ -15,8 +16,9 @@ const MAX_PART_BYTE_COUNT = 32 * 1024 * 1024;
 export async function uploadObject(target: WriteTarget, content: FileContent): Promise<ObjectRevision> {
   const { client, key, options } = target;
   const chunks = verifyChunks(key, content, options.signal);
-  if (content.size !== null && content.size <= MIN_PART_BYTE_COUNT)
+  if (content.size !== null && content.size <= MIN_PART_BYTE_COUNT) {
     return putObject(target, await collectBytes(chunks));
+  }
 
   const partByteCount = Math.max(MIN_PART_BYTE_COUNT, Math.ceil((content.size ?? 0) / MAX_PART_COUNT));
   if (partByteCount > MAX_PART_BYTE_COUNT) {
@@ -48,10 +50,15 @@ export async function uploadObject(target: WriteTarget, content: FileContent): P
   }
 }
 
-async function putObject({ client, key, options }: WriteTarget, body: Uint8Array): Promise<ObjectRevision> {
+async function putObject(target: WriteTarget, body: Uint8Array): Promise<ObjectRevision> {
+  const { client, key, options } = target;
   const { signal, isInteractive } = options;
-  const request = { body, headers: createContentHeaders(key), signal, isInteractive };
-  const revision = readRevision(await sendResumable(options, () => client.send('PUT', key, request)));
+  const revision = await sendResumable(options, () =>
+    sendCreatingRequest(target, async (conditionHeaders) => {
+      const headers = { ...createContentHeaders(key), ...conditionHeaders };
+      return readRevision(await client.send('PUT', key, { body, headers, signal, isInteractive }));
+    }),
+  );
   options.onProgress?.(body.length);
   return revision;
 }
