@@ -25,7 +25,7 @@ async function leavePartialFile(call: ProviderCall, volume: VolumeProvider) {
   if (call.method === 'write' && !volume.traits.hasAtomicWrite) await writeFirstHalf(call);
 }
 
-async function dieAfterCall(call: ProviderCall, _: VolumeProvider, harness: JobHarness) {
+async function killProcessAfterCall(call: ProviderCall, _: VolumeProvider, harness: JobHarness) {
   await Promise.allSettled([call.proceed()]);
   harness.killProcess();
   return waitForever();
@@ -76,8 +76,8 @@ export const FAULT_KINDS = {
       return waitForever();
     },
   },
-  deathAfterCall: { appliesTo: isMutation, inject: dieAfterCall },
-  deathThenCancel: { appliesTo: isMutation, inject: dieAfterCall },
+  deathAfterCall: { appliesTo: isMutation, inject: killProcessAfterCall },
+  deathThenCancel: { appliesTo: isMutation, inject: killProcessAfterCall },
 } satisfies Record<string, FaultKind>;
 
 export interface Fault {

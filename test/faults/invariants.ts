@@ -25,8 +25,15 @@ function mayBeReplaced(path: string, { operation, conflictPolicy }: Scenario) {
   return isTransfer && conflictPolicy === 'overwrite' && path.startsWith('destination:/to/');
 }
 
+function mayBeDeleted(path: string, { operation }: Scenario) {
+  return operation === 'permanentDelete' && path.includes(':/from/');
+}
+
 export const assertNoContentLost: Invariant = (trial, _, scenario) => {
-  const expectedContents = listContents(trial.initial, (path) => !mayBeReplaced(path, scenario));
+  const expectedContents = listContents(
+    trial.initial,
+    (path) => !mayBeReplaced(path, scenario) && !mayBeDeleted(path, scenario),
+  );
   expect(listContents(trial.unrepaired)).toEqual(expect.arrayContaining(expectedContents));
   for (const snapshot of [trial.settled, trial.final, trial.undone]) {
     const visibleContents = listContents(

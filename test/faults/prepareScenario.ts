@@ -15,7 +15,7 @@ export interface ScenarioVolumes {
 }
 
 /** Contents are unique, and all of one size, so that a size check alone cannot tell them apart. */
-export function createContent(label: 'new' | 'old', index: number) {
+function createContent(label: 'new' | 'old', index: number) {
   return `${label} content ${index}`;
 }
 
@@ -85,6 +85,8 @@ export async function prepareRequest(scenario: Scenario, volumes: ScenarioVolume
     case 'delete':
     case 'undoDelete':
       return deleteRequest;
+    case 'permanentDelete':
+      return { ...deleteRequest, isPermanent: true };
     case 'restore':
       await harness.runJob(deleteRequest);
       await writePaths(volumes.source, '/from', scenario.destinationPaths, 'old');

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { createArchiveService } from '@/lib/archives/createArchiveService';
-import type { TransferJob } from '@/lib/jobs/TransferJob';
+import { isJobActive } from '@/lib/jobs/jobStates';
 
 import { createInProcessEngineHost } from '../fakes/archives/createInProcessEngineHost';
 import { createJobHarness, type JobHarness } from '../support/jobs';
@@ -30,20 +30,18 @@ export interface Trial {
   journalNames: string[];
 }
 
-const hasEnded = (job: TransferJob) => job.finishedAt !== null && !job.isUndoing;
-
 /** Restores the connection whenever a job waits for it. Stops at process death. */
 async function waitUntilJobsEnd(harness: JobHarness) {
   do {
     await setImmediate();
     if (!harness.isOnline || harness.queue.getJobs().some((job) => job.pauseReason)) harness.setOnline(true);
-  } while (harness.isProcessAlive && !harness.queue.getJobs().every(hasEnded));
+  } while (harness.isProcessAlive && harness.queue.getJobs().some(isJobActive));
   // A cleanup that the fault has hit runs again on this event.
   harness.setOnline(true);
   await setImmediate();
 }
 
-function takeNextStep({ queue }: JobHarness, fault?: Fault) {
+function issueRecoveryCommand({ queue }: JobHarness, fault?: Fault) {
   for (const { id, state } of queue.getJobs()) {
     if (fault?.kind === 'deathThenCancel') queue.cancel(id);
     else if (state === 'paused') queue.resume(id);
@@ -75,7 +73,7 @@ export async function runTrial(scenario: Scenario, fault?: Fault): Promise<Trial
   const settled = await takeSnapshot(volumes, harness);
 
   const wasRetried = harness.queue.getJobs().some(({ state }) => state === 'failed');
-  takeNextStep(harness, fault);
+  issueRecoveryCommand(harness, fault);
   await waitUntilJobsEnd(harness);
   const final = await takeSnapshot(volumes, harness);
 

@@ -15,6 +15,7 @@ export const OPERATIONS = [
   'undoRename',
   'extract',
   'zip',
+  'permanentDelete',
 ] as const;
 
 export type OperationName = (typeof OPERATIONS)[number];
@@ -32,7 +33,7 @@ export interface Scenario {
 }
 
 const TRASH_OPERATIONS = ['delete', 'restore', 'undoDelete'];
-const SINGLE_VOLUME_OPERATIONS = [...TRASH_OPERATIONS, 'rename', 'undoRename'];
+const SINGLE_VOLUME_OPERATIONS = [...TRASH_OPERATIONS, 'rename', 'undoRename', 'permanentDelete'];
 
 /** Few names, so that conflicts of name, case and type are common. */
 const nameArbitrary = fc.constantFrom('a', 'a', 'a', 'b.txt', 'b.txt', 'A', 'a (2)', '.c', 'd:e');

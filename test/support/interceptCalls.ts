@@ -11,7 +11,7 @@ export interface ProviderCall {
 
 export type Interceptor = (call: ProviderCall) => Promise<unknown>;
 
-export const STREAM_METHODS = ['read', 'listRecursively'];
+const STREAM_METHODS = ['read', 'listRecursively'];
 const SYNCHRONOUS_METHODS = ['getLocalUri'];
 
 /** Routes every asynchronous call of `provider` through `intercept`. */

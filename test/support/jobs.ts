@@ -8,25 +8,12 @@ import type { TrashStore } from '@/lib/trash/Trash';
 import { VolumeError } from '@/lib/volumes/VolumeError';
 import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
 
+import { guardProvider } from '../../dev/device/guardProvider';
 import { createMemoryJournalStore, createMemoryKeyValueStore } from '../../dev/device/memoryStores';
 import { getItem } from '../../dev/volumes/fileTrees';
-import { STREAM_METHODS } from './interceptCalls';
 
 /** What a call returns once the app's process has ended. */
 export const waitForever = () => new Promise<never>(() => {});
-
-function blockAfterDeath(target, appProcess: { isAlive: boolean }) {
-  const blockedStream = { [Symbol.asyncIterator]: () => ({ next: waitForever }) };
-  return new Proxy(target, {
-    get(_, method: string) {
-      if (typeof target[method] !== 'function') return target[method];
-      return (...args) => {
-        if (appProcess.isAlive) return target[method](...args);
-        return STREAM_METHODS.includes(method) ? blockedStream : waitForever();
-      };
-    },
-  });
-}
 
 /** The job queue and the trash of one device, over in-memory stores that survive `restart`. */
 export class JobHarness {
@@ -91,21 +78,22 @@ export class JobHarness {
 
   private startProcess() {
     const appProcess = { isAlive: true, networkChanges: new ChangeEmitter() };
-    const guard = (target) => blockAfterDeath(target, appProcess);
+    const blockAfterDeath = (target) =>
+      guardProvider(target, () => (appProcess.isAlive ? undefined : waitForever()));
     const getProvider = (volumeId: string) => {
       const volume = this.volumes.find((candidate) => candidate.volumeId === volumeId);
       if (!volume) throw new VolumeError('volumeUnavailable', `No volume with volumeId=${volumeId}`);
-      return guard(volume);
+      return blockAfterDeath(volume);
     };
     this.appProcess = appProcess;
-    this.trash = createTrash({ getProvider, keyValueStore: guard(this.keyValueStore) });
+    this.trash = createTrash({ getProvider, keyValueStore: blockAfterDeath(this.keyValueStore) });
     this.queue = createJobQueue({
       getProvider,
       network: {
         isOnline: () => this.isOnline,
         subscribe: (listener) => appProcess.networkChanges.subscribe(() => listener(this.isOnline)),
       },
-      journalStore: guard(this.journalStore),
+      journalStore: blockAfterDeath(this.journalStore),
       trash: this.trash,
       archives: this.archives,
     });

@@ -92,7 +92,7 @@ describe.each([
     { showHidden: false, expectedPaths: {} },
     { showHidden: true, expectedPaths: { onlyInA: ['.env'] } },
   ])('lists only what a pane shows when showHidden is $showHidden', async ({ showHidden, expectedPaths }) => {
-    const tree = { '/.env': '1', '/.trash/1/a': '2', '/a.bifold-tmp': '3' };
+    const tree = { '/.env': '1', '/.trash/1/a': '2', '/0123456789abcdef.bifold-tmp': '3' };
 
     expect(getPathsByStatus(await compareTrees(tree, {}, { showHidden }))).toEqual(expectedPaths);
   });

@@ -16,7 +16,7 @@ describe('measureItems', () => {
   });
 
   it('leaves out the trash and temporary files', async () => {
-    const provider = await createMemoryVolume({ '/.trash/1/a': '1', '/a.bifold-tmp': '2' });
+    const provider = await createMemoryVolume({ '/.trash/1/a': '1', '/0123456789abcdef.bifold-tmp': '2' });
 
     const measurement = await measureItems(provider, [await getItem(provider, '/')]);
 

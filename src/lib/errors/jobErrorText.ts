@@ -15,6 +15,18 @@ export const JOB_ERROR_TEXT: Record<JobErrorCode, ErrorText> = {
     title: 'The copy was changed or removed during the move',
     advice: 'The original is untouched. Try again.',
   },
+  changedSinceRequest: {
+    title: 'It has changed since you chose to delete it',
+    advice: 'Check it, and delete it again if you still want to.',
+  },
+  notInTrash: {
+    title: 'It’s no longer in the trash',
+    advice: 'It has already been restored or deleted forever.',
+  },
+  directoryInUse: {
+    title: 'Another job is still writing to this folder',
+    advice: 'Let that job finish or cancel it, then try again.',
+  },
   journalUnwritable: {
     title: 'The phone’s storage is too full to do this safely',
     advice: 'Free up some space on the phone and try again.',

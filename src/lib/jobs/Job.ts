@@ -43,6 +43,7 @@ export class Job {
     this.snapshot = createInitialSnapshot(journal.header);
     this.volumeIds = getVolumeIds(journal.header.request);
     this.control = this.createControl();
+    Object.assign(this.progress.counters, journal.header.progress);
   }
 
   get isFinished(): boolean {
@@ -91,7 +92,8 @@ export class Job {
 
     const jobParts = { control, journal, progress, reservations: new PathReservations(), secrets: {} };
     const operation = inverseRequest ? runRequest : undoCopy;
-    const { state, error } = await runAndCleanUp(operation, jobParts, this.services, Promise.resolve());
+    const journalReady = inverseRequest ? journal.saveHeader() : Promise.resolve();
+    const { state, error } = await runAndCleanUp(operation, jobParts, this.services, journalReady);
     const { outcomes } = inverseRequest ? summarizeResults(journal, progress.outcomes) : progress;
     this.finish({
       state: state === 'cancelled' ? 'cancelled' : 'undone',
@@ -114,15 +116,17 @@ export class Job {
     const unpausedState = isAdmitted ? 'running' : 'queued';
     const activeState = pauseReason ? 'paused' : unpausedState;
     const state = this.isFinished ? this.snapshot.state : activeState;
-    if (!this.isActive || (state === this.snapshot.state && pauseReason === this.snapshot.pauseReason))
+    if (!this.isActive || (state === this.snapshot.state && pauseReason === this.snapshot.pauseReason)) {
       return;
+    }
     this.speedMeter.reset();
     this.updateSnapshot({ state, pauseReason, bytesPerSecond: null });
   }
 
   private scheduleProgressUpdate(): void {
-    if (!this.isFinished)
+    if (!this.isFinished) {
       this.progressTimer ??= setTimeout(() => this.publishProgress(), PROGRESS_INTERVAL_MS);
+    }
   }
 
   private publishProgress(): void {
@@ -137,6 +141,16 @@ export class Job {
       skippedUnsafe,
       bytesPerSecond: isRunning ? this.speedMeter.measureBytesPerSecond(counters.bytesDone) : null,
     });
+    this.saveProgress();
+  }
+
+  /** Only when a file count has changed, since Resume restarts an unfinished file. */
+  private saveProgress(): void {
+    const { isScanning, filesDone, filesTotal, bytesDone, bytesTotal } = this.progress.counters;
+    const { hasEnded, progress: savedProgress } = this.journal.header;
+    if (hasEnded || isScanning) return;
+    if (filesDone === savedProgress?.filesDone && filesTotal === savedProgress.filesTotal) return;
+    void this.journal.saveHeader({ progress: { filesDone, filesTotal, bytesDone, bytesTotal } });
   }
 
   private finish(changes: Partial<TransferJob>): void {

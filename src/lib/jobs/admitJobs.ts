@@ -10,8 +10,9 @@ export function admitJobs(jobs: Job[]): void {
   for (const job of activeJobs) {
     const { isAdmitted, pauseReason, signal } = job.control;
     if (isAdmitted || pauseReason !== null || signal.aborted) continue;
-    if (!activeJobs.some((other) => other.control.isAdmitted && areCompeting(job, other)))
+    if (!activeJobs.some((other) => other.control.isAdmitted && areCompeting(job, other))) {
       job.control.admit();
+    }
   }
 }
 

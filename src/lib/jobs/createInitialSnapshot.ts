@@ -3,10 +3,11 @@ import type { JournalHeader } from './journal/JournalHeader';
 import { INITIAL_COUNTERS } from './runtime/JobProgress';
 import type { TransferJob } from './TransferJob';
 
-export function createInitialSnapshot({ jobId, request, createdAt }: JournalHeader): TransferJob {
+export function createInitialSnapshot({ jobId, request, createdAt, progress }: JournalHeader): TransferJob {
   const destination = getDestination(request);
   return {
     ...INITIAL_COUNTERS,
+    ...progress,
     id: jobId,
     op: request.op,
     request,

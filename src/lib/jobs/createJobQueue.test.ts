@@ -90,6 +90,29 @@ describe.each(['phone', 'share', 'bucket'])('two jobs that write one name to a %
   });
 });
 
+describe.each([
+  ['rename', (item) => ({ op: 'rename', renames: [{ item, newName: 'renamed' }] })],
+  ['move to the trash', (item) => ({ op: 'delete', sources: [item], isPermanent: false })],
+])('a %s of a directory that another job writes into', (_, createRequest) => {
+  async function runDuringWrite() {
+    const transfer = await startBlockedTransfer('phone', { paths: ['/other'] });
+    const job = await transfer.harness.runJob(createRequest(await getItem(transfer.destination, '/other')));
+    return { ...transfer, job };
+  }
+
+  it('is refused', async () => {
+    expect((await runDuringWrite()).job.error).toBe('directoryInUse');
+  });
+
+  it('succeeds once that job has ended', async () => {
+    const { harness, queue, jobId, job, release } = await runDuringWrite();
+    release();
+    await queue.waitUntilFinished(jobId);
+
+    expect((await harness.retryJob(job.id)).state).toBe('done');
+  });
+});
+
 describe('cancel', () => {
   it('keeps the source of a running move and leaves nothing at the destination', async () => {
     const { queue, jobId, source, destination, release } = await startBlockedTransfer('phone', {
@@ -131,6 +154,25 @@ describe('retry', () => {
 
     expect(await readTextTree(volume)).toEqual({ '/x': null, '/x (2)/a': 'a', '/x (2)/b': 'b' });
     expect(getCalls('write')).toHaveLength(2);
+  });
+
+  it('makes no second copy when the process dies after its first journal append', async () => {
+    const { harness, job, volume } = await runPartlyFailedCopy();
+    await new Promise((resolve) => {
+      jest.spyOn(harness.journalStore, 'appendText').mockImplementationOnce(async (name, text) => {
+        harness.journalFiles.set(name, text);
+        resolve(harness.killProcess());
+      });
+      harness.queue.retry(job.id);
+    });
+    await harness.restart();
+
+    for (const { id } of harness.queue.getJobs()) {
+      harness.queue.resume(id);
+      await harness.queue.waitUntilFinished(id);
+    }
+
+    expect(await volume.stat({ path: '/x (3)' })).toBeNull();
   });
 
   it('replaces the failed job', async () => {

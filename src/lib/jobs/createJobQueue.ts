@@ -14,7 +14,7 @@ import type { TransferJob } from './TransferJob';
 import { getRemainingUndoMs } from './undoWindow';
 
 export function createJobQueue(dependencies: JobDependencies): JobQueue {
-  const { getProvider, journalStore, network } = dependencies;
+  const { getProvider, journalStore, network, trash } = dependencies;
   const cleanupQueue = new CleanupQueue(dependencies);
   const changes = new ChangeEmitter();
   const jobsById = new Map<string, Job>();
@@ -27,7 +27,7 @@ export function createJobQueue(dependencies: JobDependencies): JobQueue {
     changes.emit();
   }
 
-  function addJob(journal: Journal, secrets: JobSecrets = {}, journalReady = Promise.resolve()): Job {
+  function addJob(journal: Journal, secrets: JobSecrets = {}, prepareJournal = async () => {}): Job {
     const listeners = {
       onControlChange: () => admitJobs([...jobsById.values()]),
       onSnapshotChange: publishSnapshots,
@@ -36,8 +36,11 @@ export function createJobQueue(dependencies: JobDependencies): JobQueue {
     for (const other of jobsById.values()) {
       if (!other.isFinished) job.reservations.linkConcurrentJob(other.reservations);
     }
+    const { request } = journal.header;
+    if (request.op === 'restore') trash.exemptFromPurge(request.entries);
     jobsById.set(job.snapshot.id, job);
-    void job.run(secrets, journalReady);
+    // Serializing a large request counts against the job's first time slice, which has just begun.
+    void job.run(secrets, prepareJournal());
     return job;
   }
 
@@ -79,7 +82,8 @@ export function createJobQueue(dependencies: JobDependencies): JobQueue {
       assertValidRequest(request, getProvider);
       // A card announces its return with no event.
       cleanupQueue.retryAll();
-      return startJob(addJob(createJournal(journalStore, request), secrets));
+      const journal = createJournal(journalStore, request);
+      return startJob(addJob(journal, secrets, () => journal.saveHeader()));
     },
 
     async waitUntilFinished(jobId) {
@@ -108,8 +112,9 @@ export function createJobQueue(dependencies: JobDependencies): JobQueue {
       const failedJob = jobsById.get(jobId);
       if (failedJob?.snapshot.state !== 'failed') return jobId;
       jobsById.delete(jobId);
-      const journal = createJournal(journalStore, failedJob.snapshot.request);
-      return startJob(addJob(journal, secrets, takeOverJournal(failedJob.journal, journal)));
+      const { request, requestedAt } = failedJob.journal.header;
+      const journal = createJournal(journalStore, request, requestedAt);
+      return startJob(addJob(journal, secrets, () => takeOverJournal(failedJob.journal, journal)));
     },
 
     async undo(jobId) {

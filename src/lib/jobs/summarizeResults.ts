@@ -13,8 +13,9 @@ export function summarizeResults(
   const outcomes = [...reportedOutcomes];
   for (const { source, path, isNew, renameReason } of journal.getCommittedRecords()) {
     if (isNew) createdPaths.add(path);
-    if (renameReason)
+    if (renameReason) {
       outcomes.push({ ...source, kind: 'renamed', reason: renameReason, newName: getBaseName(path) });
+    }
   }
   const { request } = journal.header;
   return {

@@ -7,8 +7,9 @@ export const UNDO_WINDOW_SECONDS = 30;
 
 /** Milliseconds for which `job` can still be undone at the time `now`; 0 when it cannot. */
 export function getRemainingUndoMs(job: TransferJob, now: number): number {
-  if (job.state !== 'done' || job.isUndoing || job.finishedAt === null || !isReversible(job.request))
+  if (job.state !== 'done' || job.isUndoing || job.finishedAt === null || !isReversible(job.request)) {
     return 0;
+  }
   return Math.max(0, dayjs(job.finishedAt).add(UNDO_WINDOW_SECONDS, 'second').diff(now));
 }
 

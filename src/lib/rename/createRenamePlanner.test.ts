@@ -70,7 +70,7 @@ describe('problems', () => {
     ['empty', 'a.txt', { findText: 'a' }],
     ['empty', 'a.txt', { findText: 'a', includesExtension: true }],
     ['reserved', 'trash/', { prefix: '.' }],
-    ['reserved', 'a', { suffix: '.bifold-tmp' }],
+    ['reserved', '0123456789abcdef', { suffix: '.bifold-tmp' }],
   ])('flags %s for %j (case %#)', (expectedProblem, name, rule) => {
     expect(getProblems(planRename([name], rule))).toEqual([expectedProblem]);
   });

@@ -60,8 +60,9 @@ function groupAccentedLettersByBase(): Map<string, string> {
     for (let code = firstCode; code <= lastCode; code += 1) {
       const letter = String.fromCharCode(code);
       const baseLetter = letter.normalize('NFD').charAt(0);
-      if (baseLetter !== letter)
+      if (baseLetter !== letter) {
         lettersByBase.set(baseLetter, (lettersByBase.get(baseLetter) ?? '') + letter);
+      }
     }
   }
   return lettersByBase;

@@ -64,7 +64,7 @@ describe.each([
   });
 
   it('never finds trashed or temporary files', async () => {
-    const provider = await createVolume({ '/.trash/1/report': '1', '/report.bifold-tmp': '2' });
+    const provider = await createVolume({ '/.trash/1/report': '1', '/mfx1k2ab0report0.bifold-tmp': '2' });
 
     expect(getHitPaths(await runSearch(provider, { ...REQUEST, showHidden: true }))).toEqual([]);
   });

@@ -15,7 +15,10 @@ export interface Trash {
    * installation, and counts directory sizes. The entries of an unavailable volume are kept.
    */
   synchronize(volumeId: string): Promise<void>;
-  /** Deletes the entries older than `retentionDays` on each volume that is available. */
+  /**
+   * Deletes the entries older than `retentionDays` on each volume that is available. An age that is off by
+   * more than a year suggests a wrong clock, and restarts the entry's retention period instead.
+   */
   purgeExpired(retentionDays: number): Promise<void>;
   /** Deletes as many as it can, then rejects with the first failure. */
   deleteForever(entries: TrashEntry[]): Promise<void>;
@@ -23,6 +26,9 @@ export interface Trash {
 
 /** What delete and restore jobs need as well. They pass their own `provider`, which pauses and cancels. */
 export interface TrashStore extends Trash {
+  hasEntry(entryId: string): Promise<boolean>;
+  /** Keeps `purgeExpired` away from entries that the user has asked to restore, until the process ends. */
+  exemptFromPurge(entries: TrashEntry[]): void;
   /** Creates the entry's record and empty container. `synchronize` leaves them alone until `settleEntry`. */
   prepareEntry(provider: VolumeProvider, entry: TrashEntry): Promise<void>;
   /** Indexes the entry when its item is in the trash. Otherwise removes the entry, its container and its record. */

@@ -8,6 +8,8 @@ export interface TrashEntry {
   trashPath: string;
   /** Epoch milliseconds. */
   deletedAt: number;
+  /** Replaces `deletedAt` for the purge, after the device's clock was found to be wrong. */
+  retentionStartedAt?: number;
   /** In bytes. A directory's size is 0 until `Trash.synchronize` has counted it. */
   size: number;
   isDir: boolean;
@@ -20,6 +22,7 @@ export const trashEntrySchema = z.object({
   originalPath: z.string().regex(/^(\/(?!\.\.?(\/|$))[^/]+)+$/),
   trashPath: z.string(),
   deletedAt: z.number(),
+  retentionStartedAt: z.number().optional(),
   size: z.number(),
   isDir: z.boolean(),
 }) satisfies z.ZodType<TrashEntry>;

@@ -38,7 +38,7 @@ export class TrashIndex {
 
   /** Reads the store only on the first call. */
   load(): Promise<void> {
-    this.loading ??= this.loadPages().catch(warnAboutStore);
+    this.loading ??= this.loadPages().catch(logStoreError);
     return this.loading;
   }
 
@@ -47,7 +47,7 @@ export class TrashIndex {
   }
 
   setEntry(entry: TrashEntry): void {
-    const page = this.pagesByEntryId.get(entry.id) ?? this.getPageWithRoom();
+    const page = this.pagesByEntryId.get(entry.id) ?? this.getPageWithCapacity();
     this.addToPage(page, entry);
     this.changedPages.add(page);
   }
@@ -63,7 +63,7 @@ export class TrashIndex {
   save(): Promise<void> {
     if (this.changedPages.size > 0) this.publishEntries();
     for (const page of this.changedPages) {
-      this.lastSave = this.lastSave.then(() => this.savePage(page)).catch(warnAboutStore);
+      this.lastSave = this.lastSave.then(() => this.savePage(page)).catch(logStoreError);
     }
     this.changedPages.clear();
     return this.lastSave;
@@ -93,7 +93,7 @@ export class TrashIndex {
     this.changes.emit();
   }
 
-  private getPageWithRoom(): Page {
+  private getPageWithCapacity(): Page {
     const page = this.pages.find(({ entriesById }) => entriesById.size < PAGE_ENTRY_COUNT);
     return page ?? this.addPage(PAGE_KEY_PREFIX + createId());
   }
@@ -115,6 +115,6 @@ function getPageFormat(key: string): StoredFormat<StoredEntry[]> {
 }
 
 /** Nothing is lost: `Trash.synchronize` rebuilds the index from the records on the volumes. */
-function warnAboutStore(error: unknown): void {
+function logStoreError(error: unknown): void {
   console.warn('Cannot access the trash index in the key-value store', error);
 }

@@ -1,19 +1,14 @@
 import { getItem, writeFileTree } from '../../../dev/volumes/fileTrees';
+import { advanceDays } from '../../../test/support/advanceDays';
 import { createJobHarness, runDeleteJob } from '../../../test/support/jobs';
 import { blockCall, failCall, failEveryCall } from '../../../test/support/providerFaults';
 import { readTextTree } from '../../../test/support/volumes';
 import { createVolume } from '../../../test/support/volumeVariants';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-
 async function trashItems(paths = ['/a']) {
   const volume = await createVolume('phone', { '/a': 'a', '/x/b': 'bb', '/x/y/c': 'ccc' });
   const { harness } = await runDeleteJob(volume, paths);
   return { volume, harness, entries: harness.trash.getEntries() };
-}
-
-function advanceDays(dayCount: number) {
-  jest.setSystemTime(Date.now() + dayCount * DAY_MS);
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -82,6 +77,44 @@ describe('purgeExpired', () => {
 
     expect(harness.trash.getEntries()).toMatchObject([{ originalPath: '/a' }]);
   });
+
+  it('keeps the entries of a restore that process death interrupted', async () => {
+    const { volume, harness, entries } = await trashItems();
+    const blockedCall = blockCall(volume, 'rename');
+    harness.volumes = [blockedCall.volume];
+    harness.queue.enqueue({ op: 'restore', entries });
+    await blockedCall.reached;
+    advanceDays(31);
+    await harness.restart();
+
+    await harness.trash.purgeExpired(30);
+
+    expect(harness.trash.getEntries()).toEqual(entries);
+  });
+
+  it('keeps an entry, and its deletion date, when the clock has jumped ahead by years', async () => {
+    const { harness, entries } = await trashItems();
+    advanceDays(3650);
+
+    await harness.trash.purgeExpired(30);
+
+    expect(harness.trash.getEntries()).toMatchObject(entries);
+  });
+
+  it.each([3650, -3650])(
+    'deletes an entry one retention period after a clock jump of %i days',
+    async (dayCount) => {
+      const { harness } = await trashItems();
+      advanceDays(dayCount);
+      await harness.trash.purgeExpired(30);
+      advanceDays(31);
+      await harness.restart();
+
+      await harness.trash.purgeExpired(30);
+
+      expect(harness.trash.getEntries()).toEqual([]);
+    },
+  );
 
   it('never deletes the files of another app', async () => {
     const foreignTree = { '/.trash/photo.jpg': 'p', '/.trash/abc/note': 'n', '/.trash/abc.json': '{}' };

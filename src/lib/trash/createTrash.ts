@@ -15,6 +15,8 @@ import type { TrashEntry } from './TrashEntry';
 import { createEntryFiles, deleteContainer } from './trashFiles';
 import { TrashIndex } from './TrashIndex';
 
+const MAX_PLAUSIBLE_OVERDUE_DAYS = 365;
+
 export interface TrashDependencies {
   getProvider: ProviderResolver;
   keyValueStore: KeyValueStore;
@@ -23,6 +25,7 @@ export interface TrashDependencies {
 export function createTrash({ getProvider, keyValueStore }: TrashDependencies): TrashStore {
   const index = new TrashIndex(keyValueStore);
   const pendingIds = new Set<string>();
+  const purgeExemptIds = new Set<string>();
 
   async function synchronize(volumeId: string): Promise<void> {
     await index.load();
@@ -53,18 +56,34 @@ export function createTrash({ getProvider, keyValueStore }: TrashDependencies): 
     if (errors.length > 0) throw errors[0];
   }
 
+  async function purgeExpired(retentionDays: number): Promise<void> {
+    await index.load();
+    const now = dayjs();
+    const expiryTime = now.subtract(retentionDays, 'day').valueOf();
+    const maxPlausibleAgeMs = now.diff(dayjs(expiryTime).subtract(MAX_PLAUSIBLE_OVERDUE_DAYS, 'day'));
+    const expiredEntries: TrashEntry[] = [];
+    for (const entry of index.sortedEntries) {
+      const startTime = entry.retentionStartedAt ?? entry.deletedAt;
+      if (Math.abs(now.valueOf() - startTime) > maxPlausibleAgeMs) {
+        index.setEntry({ ...entry, retentionStartedAt: now.valueOf() });
+      } else if (startTime < expiryTime && !purgeExemptIds.has(entry.id)) {
+        expiredEntries.push(entry);
+      }
+    }
+    await deleteForever(expiredEntries).catch(ignoreVolumeError);
+  }
+
   return {
     getEntries: () => index.sortedEntries,
     subscribe: (listener) => index.changes.subscribe(listener),
     load: () => index.load(),
     synchronize: (volumeId) => synchronize(volumeId).catch(ignoreVolumeError),
     deleteForever,
+    purgeExpired,
+    hasEntry: (entryId) => index.load().then(() => index.hasEntry(entryId)),
 
-    async purgeExpired(retentionDays) {
-      await index.load();
-      const cutoffTime = dayjs().subtract(retentionDays, 'day').valueOf();
-      const expiredEntries = index.sortedEntries.filter(({ deletedAt }) => deletedAt < cutoffTime);
-      await deleteForever(expiredEntries).catch(ignoreVolumeError);
+    exemptFromPurge(entries) {
+      for (const { id } of entries) purgeExemptIds.add(id);
     },
 
     async prepareEntry(provider, entry) {

@@ -10,7 +10,7 @@ import { deleteEntryFiles, readRecord } from './trashFiles';
 import type { TrashIndex } from './TrashIndex';
 import { getRecordPath } from './trashLayout';
 
-/** A rejection handler for upkeep, which the next start-up or visit to the trash repeats. */
+/** A rejection handler for maintenance, which the next start-up or visit to the trash repeats. */
 export function ignoreVolumeError(error: unknown): void {
   if (!(error instanceof VolumeError)) throw error;
 }

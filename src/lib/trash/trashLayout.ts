@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { FileItem } from '@/lib/files/FileItem';
-import { type NameRules, sanitizeName } from '@/lib/files/names';
+import { getComparisonKey, type NameRules, sanitizeName } from '@/lib/files/names';
 import { getBaseName, joinPath } from '@/lib/files/paths';
 import { TRASH_DIRECTORY_PATH } from '@/lib/files/visibility';
 import { createId } from '@/lib/storage/createId';
@@ -20,6 +20,10 @@ export const storedEntrySchema = trashEntrySchema.omit({ trashPath: true }).exte
 });
 
 export type StoredEntry = z.infer<typeof storedEntrySchema>;
+
+export function isTrashDirectoryPath(path: string, rules: NameRules): boolean {
+  return getComparisonKey(path, rules) === TRASH_DIRECTORY_PATH;
+}
 
 /** The directory that holds the entry's item and nothing else. */
 export function getContainerPath(entryId: string): string {

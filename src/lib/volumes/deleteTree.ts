@@ -2,13 +2,17 @@ import { forEachConcurrently } from '@/lib/async/forEachConcurrently';
 import type { FileItem } from '@/lib/files/FileItem';
 import { groupByDepth } from '@/lib/files/groupItems';
 
-import type { VolumeProvider } from './VolumeProvider';
+import type { CallOptions, VolumeProvider } from './VolumeProvider';
 import { walkTree } from './walkTree';
 
 /** Permanently deletes a file, or a directory with everything below it. */
-export async function deleteTree(provider: VolumeProvider, item: FileItem): Promise<void> {
-  if (!item.isDir) return provider.delete(item);
-  if (provider.deleteRecursively) return provider.deleteRecursively(item);
+export async function deleteTree(
+  provider: VolumeProvider,
+  item: FileItem,
+  options?: CallOptions,
+): Promise<void> {
+  if (!item.isDir) return provider.delete(item, options);
+  if (provider.deleteRecursively) return provider.deleteRecursively(item, options);
 
   const pages = [[item]];
   for await (const step of walkTree(provider, item.path)) {
@@ -16,6 +20,8 @@ export async function deleteTree(provider: VolumeProvider, item: FileItem): Prom
     pages.push(step.items);
   }
   for (const level of groupByDepth(pages.flat(), ({ path }) => path).reverse()) {
-    await forEachConcurrently(level, provider.traits.maxConcurrency, (child) => provider.delete(child));
+    await forEachConcurrently(level, provider.traits.maxConcurrency, (child) =>
+      provider.delete(child, options),
+    );
   }
 }

@@ -77,7 +77,7 @@ export class Journal {
     this.versionWritesBySourcePath.set(record.source.path, versionWrites);
   }
 
-  saveHeader(changes: Partial<JournalHeader>): Promise<void> {
+  saveHeader(changes: Partial<JournalHeader> = this.header): Promise<void> {
     Object.assign(this.header, changes);
     return this.appendFields(HEADER_ID, changes);
   }

@@ -43,6 +43,12 @@ export const journalHeaderSchema = z.object({
   jobId: z.string(),
   request: requestSchema,
   createdAt: z.number(),
+  /** When the user confirmed the request. A retry keeps the time of the first attempt. */
+  requestedAt: z.number(),
+  /** What an interrupted job shows until it is resumed. */
+  progress: z
+    .object({ filesDone: z.number(), filesTotal: z.number(), bytesDone: z.number(), bytesTotal: z.number() })
+    .optional(),
   /** The job will not be resumed. Its journal remains until its temporary files are removed. */
   hasEnded: z.boolean(),
 });

@@ -70,6 +70,7 @@ const trashRecordSchema = z.object({
   state: z.enum(['moving', 'copying', 'settled']),
 });
 
+/** The job has deleted this source. An item now at its path is a new one, which the user never selected. */
 const deletionRecordSchema = z.object({ type: z.literal('deletion'), key: z.string() });
 
 export const journalRecordSchema = z.discriminatedUnion('type', [

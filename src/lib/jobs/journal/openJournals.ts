@@ -17,18 +17,17 @@ export function getJournalName(jobId: string): string {
   return `${jobId}.jsonl`;
 }
 
-export function createJournal(store: JournalStore, request: JobRequest): Journal {
+/** In memory only, until `saveHeader` is called. */
+export function createJournal(store: JournalStore, request: JobRequest, requestedAt = Date.now()): Journal {
   const jobId = createId();
-  const file = new JournalFile(store, getJournalName(jobId));
-  const journal = new Journal(file, {
+  return new Journal(new JournalFile(store, getJournalName(jobId)), {
     version: JOURNAL_VERSION,
     jobId,
     request,
+    requestedAt,
     createdAt: Date.now(),
     hasEnded: false,
   });
-  void journal.saveHeader(journal.header);
-  return journal;
 }
 
 /** One unreadable file does not hide the others. A file with no valid header describes no work, and is deleted. */
@@ -72,13 +71,15 @@ async function loadJournal(store: JournalStore, name: string): Promise<Journal |
   return journal;
 }
 
-/** Gives a retry the records of the failed job, so that it repeats nothing and reuses the same names. */
+/**
+ * Gives the unsaved journal of a retry the records of the failed job, so that it repeats nothing and reuses the
+ * same names. The header comes last: resumed with only some of the records, the job would make second copies.
+ */
 export async function copyRecords(source: Journal, target: Journal): Promise<void> {
   const yieldWhenDue = createTimeSlicer();
-  let lastAppend = Promise.resolve();
   for (const record of source.getAllRecords()) {
-    lastAppend = target.saveRecord(record);
+    void target.saveRecord(record);
     await yieldWhenDue();
   }
-  await lastAppend;
+  await target.saveHeader();
 }

@@ -11,12 +11,21 @@ import { getReference } from '../runItem';
 type Rename = RenameRequest['renames'][number] & Pick<RenameStep, 'remoteIds'>;
 
 /** Splits renames into independent sequences, in which each step frees the name that the next one takes. */
-export function planRenames(requestedRenames: Rename[], rules: NameRules): RenameRecord[] {
+export async function planRenames(
+  requestedRenames: Rename[],
+  rules: NameRules,
+  yieldWhenDue: () => Promise<void>,
+): Promise<RenameRecord[]> {
   const renames = mergeVersions(requestedRenames);
   const getKey = (name: string) => getComparisonKey(name, rules);
-  const oldNameKeys = new Set(renames.map(({ item }) => getKey(item.name)));
-  const renamesByNewName = new Map(renames.map((rename) => [getKey(rename.newName), rename]));
   const unplannedRenames = new Set(renames);
+  const oldNameKeys = new Set<string>();
+  const renamesByNewName = new Map<string, Rename>();
+  for (const rename of renames) {
+    await yieldWhenDue();
+    oldNameKeys.add(getKey(rename.item.name));
+    renamesByNewName.set(getKey(rename.newName), rename);
+  }
 
   /** Plans the rename that waits for the old name of `first`, then the one that waits for that, and so on. */
   function takeDependentSteps(first: Rename): RenameStep[] {
@@ -30,11 +39,15 @@ export function planRenames(requestedRenames: Rename[], rules: NameRules): Renam
     return steps;
   }
 
-  const records = renames
-    .filter(({ newName }) => !oldNameKeys.has(getKey(newName)))
-    .map((first) => createRecord(first, [createStep(first), ...takeDependentSteps(first)], false));
+  const records: RenameRecord[] = [];
+  for (const first of renames) {
+    await yieldWhenDue();
+    if (oldNameKeys.has(getKey(first.newName))) continue;
+    records.push(createRecord(first, [createStep(first), ...takeDependentSteps(first)], false));
+  }
 
   for (const first of unplannedRenames) {
+    await yieldWhenDue();
     // Not a hidden temporary name: whatever happens, the user can still see the item.
     const intermediateName = sanitizeName(`${createId()} ${first.item.name}`, first.item.isDir, rules);
     const firstStep = createStep({ ...first, newName: intermediateName });

@@ -3,6 +3,7 @@ import { interceptCall, interceptCalls } from '../../../../test/support/intercep
 import { runMoveJob } from '../../../../test/support/jobs';
 import {
   createInjectedError,
+  failCall,
   failEveryCall,
   omitDotFiles,
   recordCalls,
@@ -70,15 +71,18 @@ describe('move', () => {
     expect(job.error).toBe('volumeUnavailable');
   });
 
-  it('keeps the sources when the destination refuses writes', async () => {
-    const source = await createVolume('phone', { '/x/a': 'a' });
-    const destination = failEveryCall(await createVolume('share'), 'write', 'accessDenied');
+  it.each(['accessDenied', 'diskFull', 'fileTooLarge'])(
+    'keeps the sources when writes fail with %s',
+    async (code) => {
+      const source = await createVolume('phone', { '/x/a': 'a' });
+      const destination = failEveryCall(await createVolume('share'), 'write', code);
 
-    const { job } = await runMoveJob({ source, destination });
+      const { job } = await runMoveJob({ source, destination });
 
-    expect(await readTextTree(source)).toEqual({ '/x/a': 'a' });
-    expect(job.error).toBe('accessDenied');
-  });
+      expect(await readTextTree(source)).toEqual({ '/x/a': 'a' });
+      expect(job.error).toBe(code);
+    },
+  );
 
   it.each(VOLUME_VARIANTS)(
     'keeps the source when a %s accepts the write and stores 0 bytes',
@@ -164,5 +168,16 @@ describe('move', () => {
     await runMoveJob({ source: omitDotFiles(volume), destination: await createVolume('phone') });
 
     expect(await readTextTree(volume)).toEqual({ '/x/.env': 'secret' });
+  });
+
+  it('leaves a new file at an already moved path when it is tried again', async () => {
+    const source = await createVolume('phone', { '/a': 'a', '/b': 'b' });
+    const destination = failCall(await createVolume('share'), 'write', 2, 'serverError');
+    const { harness, job } = await runMoveJob({ source, destination });
+    await writeFileTree(source, { '/a': 'new' });
+
+    await harness.retryJob(job.id);
+
+    expect(await readTextTree(source)).toEqual({ '/a': 'new' });
   });
 });

@@ -1,5 +1,5 @@
 import { writeFileTree } from '../../../../dev/volumes/fileTrees';
-import { runDeleteJob } from '../../../../test/support/jobs';
+import { createJobHarness, getItems, runDeleteJob } from '../../../../test/support/jobs';
 import { failCall, recordCalls } from '../../../../test/support/providerFaults';
 import { readTextFile, readTextTree } from '../../../../test/support/volumes';
 import { createVolume } from '../../../../test/support/volumeVariants';
@@ -51,12 +51,66 @@ describe('move to the trash', () => {
   it.each([
     ['phone', 'the record', 1],
     ['safCard', 'the second file', 3],
-  ])('deletes nothing when a %s has no room for %s', async (variant, _, callNumber) => {
+  ])('deletes nothing when a %s has no free space for %s', async (variant, _, callNumber) => {
     const volume = failCall(await createVolume(variant, TREE), 'write', callNumber, 'diskFull');
 
     const { harness, job } = await runDeleteJob(volume, ['/x']);
 
     expect(await readTextTree(volume)).toEqual({ ...TREE, '/.trash': null });
     expect([job.error, harness.trash.getEntries()]).toEqual(['diskFull', []]);
+  });
+
+  it('refuses the trash directory itself under another letter case', async () => {
+    const volume = await createVolume('safCard', { '/.Trash/a': 'a' });
+
+    const { job } = await runDeleteJob(volume, ['/.Trash']);
+
+    expect([job.error, await readTextTree(volume)]).toEqual([
+      'destinationInsideSource',
+      { '/.Trash/a': 'a' },
+    ]);
+  });
+});
+
+describe('Try again of a move to the trash', () => {
+  it.each(['/x/a', '/x/y'])('leaves %s alone once it has been restored', async (path) => {
+    const volume = await createVolume('safCard', { ...TREE, '/missing': '' });
+    const harness = createJobHarness([volume]);
+    const sources = await getItems(volume, [path, '/missing']);
+    await volume.delete(sources[1]);
+    const job = await harness.runJob({ op: 'delete', sources, isPermanent: false });
+    await harness.runJob({ op: 'restore', entries: harness.trash.getEntries() });
+
+    await harness.retryJob(job.id);
+
+    expect(await readTextTree(volume, '/x')).toEqual(TREE);
+  });
+
+  it.each(['originalPath', 'trashPath'])(
+    'keeps both contents restorable when the file at %s has changed',
+    async (pathField) => {
+      const volume = failCall(await createVolume('safCard', { '/x/a': 'first' }), 'delete', 1, 'io');
+      const { harness, job } = await runDeleteJob(volume, ['/x/a']);
+      await writeFileTree(volume, { [harness.trash.getEntries()[0][pathField]]: 'second' });
+
+      await harness.retryJob(job.id);
+
+      const contents = harness.trash.getEntries().map(({ trashPath }) => readTextFile(volume, trashPath));
+      expect((await Promise.all(contents)).sort()).toEqual(['first', 'second']);
+    },
+  );
+});
+
+describe('undo of a move to the trash', () => {
+  it.each([
+    ['deleted forever', (harness, entries) => harness.trash.deleteForever(entries)],
+    ['restored', (harness, entries) => harness.runJob({ op: 'restore', entries })],
+  ])('reports an item that has been %s', async (_, removeEntries) => {
+    const { harness, job } = await runDeleteJob(await createVolume('phone', TREE), ['/x/a']);
+    await removeEntries(harness, harness.trash.getEntries());
+
+    await harness.queue.undo(job.id);
+
+    expect(harness.getJob(job.id).outcomes).toEqual([{ path: '/x/a', kind: 'failed', error: 'notInTrash' }]);
   });
 });

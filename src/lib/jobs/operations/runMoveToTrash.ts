@@ -1,11 +1,14 @@
 import { type FileItem, getItemKey } from '@/lib/files/FileItem';
 import { getBaseName } from '@/lib/files/paths';
+import { isSameRevision } from '@/lib/files/Revision';
 import { TRASH_DIRECTORY_PATH } from '@/lib/files/visibility';
-import { createTrashEntry, getContainerPath } from '@/lib/trash/trashLayout';
+import type { TrashEntry } from '@/lib/trash/TrashEntry';
+import { createTrashEntry, getContainerPath, isTrashDirectoryPath } from '@/lib/trash/trashLayout';
 import { hasVolumeErrorCode } from '@/lib/volumes/VolumeError';
 import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
 
 import { getDestination } from '../describeRequest';
+import { JobError } from '../JobError';
 import type { DeleteRequest } from '../JobRequest';
 import type { OperationContext } from '../OperationContext';
 import { runItem } from '../runItem';
@@ -55,20 +58,36 @@ async function prepareTransfer(
   provider: VolumeProvider,
   source: FileItem,
 ): Promise<Transfer> {
-  const key = getItemKey(source);
-  const earlierEntry = context.journal.findRecord('trash', key)?.entry;
+  if (isTrashDirectoryPath(source.path, provider.traits)) {
+    throw new JobError('destinationInsideSource', `path=${source.path} is the trash directory`);
+  }
+  const earlierEntry = await findPartlyMovedEntry(context, provider, source);
   const entry = earlierEntry ?? createTrashEntry(source, provider.traits);
-  const isPartlyMoved = earlierEntry && (await provider.stat({ path: entry.trashPath }));
-  // The retention period starts when the item enters the trash, also in a job that is resumed weeks later.
-  if (!isPartlyMoved) entry.deletedAt = Date.now();
-  await context.journal.saveRecord({ type: 'trash', key, entry, state: 'moving' });
-  if (!isPartlyMoved) await context.trash.prepareEntry(provider, entry);
+  await context.journal.saveRecord({ type: 'trash', key: getItemKey(source), entry, state: 'moving' });
+  if (!earlierEntry) await context.trash.prepareEntry(provider, entry);
 
   const containerPath = getContainerPath(entry.id);
-  const container = isPartlyMoved
+  const container = earlierEntry
     ? await DestinationDirectory.openExisting(context, provider, containerPath)
     : new DestinationDirectory(context, provider, containerPath);
   return createTransfer(source, container, 'skip', getBaseName(entry.trashPath));
+}
+
+/** The entry into which an earlier run has copied `source`. An entry holds one item, so a changed file has none. */
+async function findPartlyMovedEntry(
+  { journal }: OperationContext,
+  provider: VolumeProvider,
+  source: FileItem,
+): Promise<TrashEntry | null> {
+  const key = getItemKey(source);
+  const entry = journal.findRecord('trash', key)?.entry;
+  const copy = entry && (await provider.stat({ path: entry.trashPath }));
+  if (!copy) return null;
+  if (source.isDir) return entry;
+
+  const { sourceRevision, committedRevision } = journal.findRecord('write', key) ?? {};
+  if (!sourceRevision || !committedRevision) return null;
+  return isSameRevision(source, sourceRevision) && isSameRevision(copy, committedRevision) ? entry : null;
 }
 
 /** Copies the whole item before it deletes any of it, so that a card that fills up loses nothing. */

@@ -1,6 +1,7 @@
-import { writeFileTree } from '../../../../dev/volumes/fileTrees';
-import { runDeleteJob } from '../../../../test/support/jobs';
-import { failCall } from '../../../../test/support/providerFaults';
+import { getItem, writeFileTree } from '../../../../dev/volumes/fileTrees';
+import { advanceDays } from '../../../../test/support/advanceDays';
+import { createJobHarness, getItems, runDeleteJob } from '../../../../test/support/jobs';
+import { blockCall, failCall } from '../../../../test/support/providerFaults';
 import { readTextTree } from '../../../../test/support/volumes';
 import { createVolume, VOLUME_VARIANTS } from '../../../../test/support/volumeVariants';
 
@@ -30,7 +31,7 @@ describe('permanent delete', () => {
     expect(volume.deleteRecursively).toHaveBeenCalledTimes(1);
   });
 
-  it('spares a new file at an already deleted path when it is tried again', async () => {
+  it('keeps a new file at an already deleted path when it is tried again', async () => {
     const volume = failCall(
       await createVolume('share', { '/a': 'a', '/b': 'b' }),
       'delete',
@@ -43,5 +44,63 @@ describe('permanent delete', () => {
     await harness.retryJob(job.id);
 
     expect(await readTextTree(volume)).toEqual({ '/a': 'new' });
+  });
+});
+
+describe.each([
+  {
+    trigger: 'the return of the server',
+    stopDelete: (volume) => failCall(volume, 'delete', 1, 'unreachable'),
+    continueJob: (harness) => harness.setOnline(true),
+  },
+  {
+    trigger: 'Try again',
+    stopDelete: (volume) => failCall(volume, 'delete', 1, 'locked'),
+    continueJob: (harness, jobId) => harness.queue.retry(jobId),
+  },
+  {
+    trigger: 'Resume after process death',
+    stopDelete: (volume) => blockCall(volume, 'delete').volume,
+    continueJob: (harness, jobId) => harness.restart().then(() => harness.queue.resume(jobId)),
+  },
+])('a permanent delete that continues a day later on $trigger', ({ stopDelete, continueJob }) => {
+  async function deleteAfterChange(path, changeVolume) {
+    const volume = await createVolume('share', { '/x/y/a': 'a', '/b': 'b' });
+    const harness = createJobHarness([stopDelete(volume)]);
+    const sources = await getItems(volume, [path]);
+    const jobId = harness.queue.enqueue({ op: 'delete', sources, isPermanent: true });
+    await jest.advanceTimersByTimeAsync(0);
+    advanceDays(1);
+    await changeVolume(volume);
+    await continueJob(harness, jobId);
+    await jest.runAllTimersAsync();
+    return { job: harness.queue.getJobs()[0], tree: await readTextTree(volume) };
+  }
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('deletes an unchanged directory', async () => {
+    const { tree } = await deleteAfterChange('/x', () => {});
+
+    expect(tree).toEqual({ '/b': 'b' });
+  });
+
+  it.each([
+    ['an edited file', '/x/y/a', { '/x/y/a': 'edited' }],
+    ['a new file in a directory', '/x', { '/x/y/new': 'new' }],
+  ])('keeps %s, and says why', async (_, path, change) => {
+    const { job, tree } = await deleteAfterChange(path, (volume) => writeFileTree(volume, change));
+
+    expect(tree).toMatchObject(change);
+    expect(job.error).toBe('changedSinceRequest');
+  });
+
+  it('keeps an old file that was moved into the directory', async () => {
+    const { tree } = await deleteAfterChange('/x', async (volume) =>
+      volume.rename(await getItem(volume, '/b'), '/x/y/b'),
+    );
+
+    expect(tree).toMatchObject({ '/x/y/b': 'b' });
   });
 });

@@ -25,9 +25,10 @@ export async function runRename(context: OperationContext, request: RenameReques
     else context.progress.addOutcome({ ...getReference(item), kind: 'failed', error: 'invalidName' });
   }
 
-  const records = planRenames(renames, provider.traits).map(
-    (record) => context.journal.findRecord('rename', record.key) ?? record,
+  const plannedRecords = await planRenames(renames, provider.traits, () =>
+    context.control.waitUntilRunnable(),
   );
+  const records = plannedRecords.map((record) => context.journal.findRecord('rename', record.key) ?? record);
   for (const { steps, doneCount } of records) context.progress.addTotals(steps.length - doneCount, 0);
   // The fallback is concurrent itself.
   const mayFallBackToCopy = renames.some(({ item }) => item.isDir || item.versionTag);
@@ -64,6 +65,7 @@ async function runStep(
   step: RenameStep,
 ): Promise<boolean> {
   const { from, toPath } = step;
+  context.reservations.assertUnlocked(provider, from.path);
   const items = await findStepItems(provider, step);
   if (record.copiedStepIndex === record.doneCount) return moveByCopy(context, provider, items, toPath);
 

@@ -3,6 +3,7 @@ import { getBaseName, getParentPath, ROOT_PATH } from '@/lib/files/paths';
 import type { TrashEntry } from '@/lib/trash/TrashEntry';
 
 import { getDestination } from '../describeRequest';
+import { JobError } from '../JobError';
 import type { RestoreRequest } from '../JobRequest';
 import type { OperationContext } from '../OperationContext';
 import { runItem } from '../runItem';
@@ -27,15 +28,18 @@ export async function runRestore(context: OperationContext, request: RestoreRequ
   }
 }
 
-/** Null when the item is no longer in the trash. */
+/** Null when an earlier run has restored the item, or another app has removed it. */
 async function prepareTransfer(
   context: OperationContext,
   root: DestinationDirectory,
   entry: TrashEntry,
 ): Promise<Transfer | null> {
+  const item = await root.provider.stat({ path: entry.trashPath });
+  if (!item && !context.journal.findRecord('trash', entry.id) && !(await context.trash.hasEntry(entry.id))) {
+    throw new JobError('notInTrash', `entryId=${entry.id} was restored or deleted before this job ran`);
+  }
   // The journal is ordered, and the move awaits a later line of it.
   void context.journal.saveRecord({ type: 'trash', key: entry.id, entry, state: 'moving' });
-  const item = await root.provider.stat({ path: entry.trashPath });
   if (!item) return null;
   const directory = await openDirectoryPath(context, root, getParentPath(entry.originalPath));
   return createTransfer(item, directory, 'keepBoth', getBaseName(entry.originalPath));

@@ -1,6 +1,7 @@
 import { getItem, writeFileTree } from '../../../../dev/volumes/fileTrees';
+import { interceptCall } from '../../../../test/support/interceptCalls';
 import { runCopyJob } from '../../../../test/support/jobs';
-import { failEveryCall } from '../../../../test/support/providerFaults';
+import { createInjectedError, failEveryCall } from '../../../../test/support/providerFaults';
 import { readTextTree } from '../../../../test/support/volumes';
 import { createVolume, VOLUME_VARIANTS } from '../../../../test/support/volumeVariants';
 
@@ -56,6 +57,35 @@ describe('undo of a copy', () => {
 
     expect((await undoJob()).outcomes).toEqual([{ path: '/x/a', kind: 'kept', reason: 'sourceMissing' }]);
     expect(await readTextTree(destination)).toEqual({ '/x/a': 'a' });
+  });
+
+  it('keeps a file whose source has been replaced', async () => {
+    const destination = await createVolume('phone');
+    const { source, undoJob } = await copyTree(destination);
+    await writeFileTree(source, { '/x/a': 'another file' });
+
+    await undoJob();
+
+    expect(await readTextTree(destination)).toEqual({ '/x/a': 'a' });
+  });
+
+  it('keeps a file that is edited while an outage delays its delete', async () => {
+    const volume = await createVolume('share');
+    const destination = interceptCall(volume, 'delete', 1, async ({ path }) => {
+      await writeFileTree(volume, { [path]: 'edited' });
+      throw createInjectedError('unreachable');
+    });
+    const { harness, job } = await runCopyJob({
+      source: await createVolume('phone', { '/a': 'a' }),
+      destination,
+    });
+    const undo = harness.queue.undo(job.id);
+    await harness.waitForJob(job.id, ({ pauseReason }) => pauseReason === 'unreachable');
+
+    harness.queue.resume(job.id);
+    await undo;
+
+    expect(await readTextTree(volume)).toEqual({ '/a': 'edited' });
   });
 
   it('keeps a file that has taken the name of a created directory', async () => {

@@ -4,6 +4,7 @@ import type { JobDependencies } from '../JobDependencies';
 import type { Journal } from '../journal/Journal';
 import { MAX_PROBE_DELAY_MS } from '../runtime/ReachabilityProbe';
 import { settleJournal } from './settleJournal';
+import { isWriteSettled } from './settleWrite';
 
 /** How long the user waits for a cleanup. A slower one goes on in the background. */
 export const CLEANUP_TIMEOUT_MS = 3000;
@@ -57,13 +58,20 @@ export class CleanupQueue {
   }
 
   private async postpone(journal: Journal, error: unknown): Promise<void> {
-    const { jobId, hasEnded, createdAt } = journal.header;
+    const { jobId } = journal.header;
     if (!(error instanceof VolumeError)) console.warn(`Cannot clean up after jobId=${jobId}`, error);
-    if (hasEnded && Date.now() - createdAt > MAX_JOURNAL_AGE_MS) return journal.file.deleteFile();
+    if (isJournalExpired(journal)) return journal.file.deleteFile();
 
     this.waitingJournals.add(journal);
     if (!isConnectivityError(error) || !this.dependencies.network.isOnline()) return;
     clearTimeout(this.retryTimer);
     this.retryTimer = setTimeout(() => this.retryAll(), MAX_PROBE_DELAY_MS);
   }
+}
+
+/** A journal that may know of a user's file under a backup name never expires. */
+function isJournalExpired(journal: Journal): boolean {
+  const { hasEnded, createdAt } = journal.header;
+  if (!hasEnded || Date.now() - createdAt <= MAX_JOURNAL_AGE_MS) return false;
+  return journal.getRecords('write').every((record) => !record.backupPath || isWriteSettled(record));
 }

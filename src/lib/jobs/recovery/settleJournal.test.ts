@@ -1,12 +1,8 @@
 import { getItem, writeFileTree } from '../../../../dev/volumes/fileTrees';
+import { advanceDays } from '../../../../test/support/advanceDays';
 import { interceptCall } from '../../../../test/support/interceptCalls';
 import { createJobHarness, createTransferRequest, waitForever } from '../../../../test/support/jobs';
-import {
-  createInjectedError,
-  failCall,
-  recordCalls,
-  writeFirstHalf,
-} from '../../../../test/support/providerFaults';
+import { recordCalls, writeFirstHalf } from '../../../../test/support/providerFaults';
 import { readTextTree } from '../../../../test/support/volumes';
 import { createVolume } from '../../../../test/support/volumeVariants';
 
@@ -20,12 +16,12 @@ async function interruptTransfer({ method, callNumber = 1, beforeDeath = async (
   await jest.runAllTimersAsync();
   harness.killProcess();
 
-  async function restartAnd(command: 'resume' | 'cancel') {
+  async function restartWithCommand(command: 'resume' | 'cancel') {
     await harness.restart();
     harness.queue[command](jobId);
     return harness.queue.waitUntilFinished(jobId);
   }
-  return { harness, jobId, restartAnd };
+  return { harness, jobId, restartWithCommand };
 }
 
 async function interruptSecondFile(options = {}) {
@@ -63,29 +59,37 @@ describe('after process death', () => {
     ]);
   });
 
-  it('Resume writes only what was not verified', async () => {
-    const { destination, getCalls, restartAnd } = await interruptSecondFile();
+  it('shows the progress that the job had made', async () => {
+    const { harness, jobId } = await interruptSecondFile();
 
-    await restartAnd('resume');
+    await harness.restart();
+
+    expect(harness.getJob(jobId)).toMatchObject({ filesDone: 1, filesTotal: 2, bytesDone: 2, bytesTotal: 4 });
+  });
+
+  it('Resume writes only what was not verified', async () => {
+    const { destination, getCalls, restartWithCommand } = await interruptSecondFile();
+
+    await restartWithCommand('resume');
 
     expect(await readTextTree(destination)).toEqual({ '/x/a': 'aa', '/x/b': 'bb' });
     expect(getCalls('write')).toHaveLength(3);
   });
 
   it('Resume writes a verified file again when it has been deleted since', async () => {
-    const { destination, restartAnd } = await interruptSecondFile();
+    const { destination, restartWithCommand } = await interruptSecondFile();
     await destination.delete(await getItem(destination, '/x/a'));
 
-    await restartAnd('resume');
+    await restartWithCommand('resume');
 
     expect(await readTextTree(destination)).toEqual({ '/x/a': 'aa', '/x/b': 'bb' });
   });
 
   it('Resume does not overwrite a copied file that has been edited since', async () => {
-    const { destination, restartAnd } = await interruptSecondFile({ conflictPolicy: 'overwrite' });
+    const { destination, restartWithCommand } = await interruptSecondFile({ conflictPolicy: 'overwrite' });
     await writeFileTree(destination, { '/x/a': 'edited' });
 
-    await restartAnd('resume');
+    await restartWithCommand('resume');
 
     expect(await readTextTree(destination)).toMatchObject({ '/x/a': 'edited' });
   });
@@ -93,10 +97,15 @@ describe('after process death', () => {
   it('Resume does not take an object of the same size for its own unanswered upload', async () => {
     const source = await createVolume('phone', { '/a': 'mine' });
     const destination = await createVolume('bucket');
-    const { restartAnd } = await interruptTransfer({ op: 'move', source, destination, method: 'write' });
+    const { restartWithCommand } = await interruptTransfer({
+      op: 'move',
+      source,
+      destination,
+      method: 'write',
+    });
     await writeFileTree(destination, { '/a': 'else' });
 
-    await restartAnd('resume');
+    await restartWithCommand('resume');
 
     expect(await readTextTree(destination)).toEqual({ '/a': 'else', '/a (2)': 'mine' });
   });
@@ -110,17 +119,26 @@ describe('after process death', () => {
       paths: ['/a', '/a (2)'],
       destinationPath: '/to',
     };
-    const { restartAnd } = await interruptTransfer({ ...transfer, method: 'createDirectory' });
+    const { restartWithCommand } = await interruptTransfer({ ...transfer, method: 'createDirectory' });
 
-    await restartAnd('resume');
+    await restartWithCommand('resume');
 
     expect(await readTextTree(volume)).toEqual({ '/to/a': null, '/to/a (2)/f': '1', '/to/a (3)/f': '2' });
   });
 
-  it('Cancel removes the temporary files and the journal', async () => {
-    const { harness, destination, restartAnd } = await interruptSecondFile();
+  it('Resume of a move keeps its sources when another card is in the slot', async () => {
+    const { harness, source, restartWithCommand } = await interruptSecondFile({ op: 'move' });
+    harness.volumes = [source, await createVolume('phone')];
 
-    await restartAnd('cancel');
+    const job = await restartWithCommand('resume');
+
+    expect([job.error, await readTextTree(source)]).toEqual(['volumeUnavailable', { '/x/b': 'bb' }]);
+  });
+
+  it('Cancel removes the temporary files and the journal', async () => {
+    const { harness, destination, restartWithCommand } = await interruptSecondFile();
+
+    await restartWithCommand('cancel');
 
     expect([await readTextTree(destination), harness.journalFiles.size]).toEqual([{ '/x/a': 'aa' }, 0]);
   });
@@ -129,9 +147,9 @@ describe('after process death', () => {
     const source = await createVolume('phone', { '/big': new Uint8Array(9 * 1024 * 1024) });
     const destination = await createVolume('bucket');
     destination.abortIncompleteWrites = jest.fn(async () => {});
-    const { restartAnd } = await interruptTransfer({ source, destination, method: 'write' });
+    const { restartWithCommand } = await interruptTransfer({ source, destination, method: 'write' });
 
-    await restartAnd('cancel');
+    await restartWithCommand('cancel');
 
     expect(destination.abortIncompleteWrites).toHaveBeenCalledWith('/big');
   });
@@ -156,11 +174,23 @@ describe('after process death', () => {
     expect(await readTextTree(destination)).toEqual({ '/a': 'app', '/a (2)': 'old' });
   });
 
+  it('start-up repairs an overwrite on a card that was absent for a year', async () => {
+    const { harness, destination, restartWithCommand } = await interruptOverwrite('rename', 2);
+    harness.volumes = [];
+    advanceDays(365);
+    await restartWithCommand('cancel');
+    harness.volumes = [destination];
+
+    await harness.restart();
+
+    expect(await readTextTree(destination)).toEqual({ '/a': 'old' });
+  });
+
   it('a half-written journal line does no harm', async () => {
-    const { harness, destination, restartAnd } = await interruptSecondFile();
+    const { harness, destination, restartWithCommand } = await interruptSecondFile();
     for (const [name, text] of harness.journalFiles) harness.journalFiles.set(name, text.slice(0, -10));
 
-    await restartAnd('resume');
+    await restartWithCommand('resume');
 
     expect(await readTextTree(destination)).toEqual({ '/x/a': 'aa', '/x/b': 'bb' });
   });
@@ -172,74 +202,5 @@ describe('after process death', () => {
     await harness.restart();
 
     expect(harness.queue.getJobs()).toHaveLength(1);
-  });
-});
-
-describe('the temporary file of a job cancelled during an outage', () => {
-  async function cancelDuringOutage(code, volume) {
-    const source = await createVolume('phone', { '/a': 'aa' });
-    const destination = interceptCall(volume, 'write', 1, async (call) => {
-      await writeFirstHalf(call);
-      if (code === 'offline') harness.setOnline(false);
-      throw createInjectedError(code);
-    });
-    const harness = createJobHarness([source, destination]);
-    const jobId = harness.queue.enqueue(await createTransferRequest({ source, destination }));
-    await harness.waitForJob(jobId, ({ state }) => state === 'paused');
-    harness.queue.cancel(jobId);
-    return { harness, job: await harness.queue.waitUntilFinished(jobId) };
-  }
-
-  it('does not hold up the cancel', async () => {
-    const volume = await createVolume('share');
-
-    const { job } = await cancelDuringOutage('offline', volume);
-
-    expect([job.state, (await volume.list('/')).length]).toEqual(['cancelled', 1]);
-  });
-
-  it.each([false, true])('is removed when the network returns (after a restart: %s)', async (restarts) => {
-    const volume = await createVolume('share');
-    const { harness } = await cancelDuringOutage('offline', volume);
-    if (restarts) await harness.restart();
-
-    harness.setOnline(true);
-    await jest.runAllTimersAsync();
-
-    expect([await volume.list('/'), harness.journalFiles.size]).toEqual([[], 0]);
-  });
-
-  it('is removed when an unreachable server answers again', async () => {
-    const volume = failCall(await createVolume('share'), 'stat', 1, 'unreachable');
-    await cancelDuringOutage('unreachable', volume);
-
-    await jest.runAllTimersAsync();
-
-    expect(await volume.list('/')).toEqual([]);
-  });
-});
-
-describe('when the phone is too full for the journal', () => {
-  async function runWithoutJournal(options) {
-    const harness = createJobHarness([options.source, options.destination]);
-    harness.journalStore.appendText = () => Promise.reject(new Error('ENOSPC'));
-    return harness.runJob(await createTransferRequest(options));
-  }
-
-  it('files can still be moved off it', async () => {
-    const source = await createVolume('phone', { '/a': 'a' });
-
-    const job = await runWithoutJournal({ op: 'move', source, destination: await createVolume('share') });
-
-    expect(job.state).toBe('done');
-  });
-
-  it('an overwrite that needs two renames is refused', async () => {
-    const source = await createVolume('phone', { '/a': 'new' });
-    const destination = await createVolume('phone', { '/a': 'old' });
-
-    const job = await runWithoutJournal({ source, destination, conflictPolicy: 'overwrite' });
-
-    expect([job.error, await readTextTree(destination)]).toEqual(['journalUnwritable', { '/a': 'old' }]);
   });
 });

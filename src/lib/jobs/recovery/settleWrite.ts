@@ -1,5 +1,5 @@
 import type { FileItem } from '@/lib/files/FileItem';
-import { createUniqueName, getComparisonKey } from '@/lib/files/names';
+import { createTakenNameCheck, createUniqueName } from '@/lib/files/names';
 import { getBaseName, getParentPath, joinPath } from '@/lib/files/paths';
 import { getRevision, isSameRevision } from '@/lib/files/Revision';
 import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
@@ -47,8 +47,9 @@ export async function settleWrite(
 /** The item at the final path, if this write put it there. */
 async function findWrittenItem(provider: VolumeProvider, record: WriteRecord): Promise<FileItem | null> {
   const { method, state, stagedPath, path, replacedRevision } = record;
-  if (method !== 'atomic' && (state !== 'verified' || (await provider.stat({ path: stagedPath }))))
+  if (method !== 'atomic' && (state !== 'verified' || (await provider.stat({ path: stagedPath })))) {
     return null;
+  }
 
   const item = await provider.stat({ path });
   if (item?.size !== record.expectedSize) return null;
@@ -60,7 +61,6 @@ async function restoreBackup(provider: VolumeProvider, backup: FileItem, path: s
   const directoryPath = getParentPath(path);
   const occupant = await provider.stat({ path });
   const siblings = occupant ? [occupant, ...(await provider.list(directoryPath))] : [];
-  const takenKeys = new Set(siblings.map(({ name }) => getComparisonKey(name, provider.traits)));
-  const isTaken = (name: string) => takenKeys.has(getComparisonKey(name, provider.traits));
+  const isTaken = createTakenNameCheck(siblings, provider.traits);
   await provider.rename(backup, joinPath(directoryPath, createUniqueName(getBaseName(path), false, isTaken)));
 }

@@ -14,7 +14,7 @@ import { createVolume } from '../../../../test/support/volumeVariants';
 const MIB = 1024 * 1024;
 
 /** The first read yields `byteCount` bytes, runs `beforeFailure`, and then loses the connection. */
-function cutFirstRead(volume, byteCount, beforeFailure = async () => {}) {
+function interruptFirstRead(volume, byteCount, beforeFailure = async () => {}) {
   const read = volume.read.bind(volume);
   return jest.spyOn(volume, 'read').mockImplementationOnce(async function* (item) {
     yield* read(item, { range: { start: 0, end: byteCount } });
@@ -38,6 +38,16 @@ describe('an outage', () => {
 
     harness.setOnline(true);
     expect((await harness.queue.waitUntilFinished(jobId)).state).toBe('done');
+  });
+
+  it('does not pause a local job', async () => {
+    const volume = await createVolume('phone', { '/a': 'a' });
+    const harness = createJobHarness([volume]);
+    harness.setOnline(false);
+
+    const job = await harness.runJob(await createTransferRequest({ source: volume, destination: volume }));
+
+    expect(job.state).toBe('done');
   });
 
   it('keeps the job paused until a timed probe reaches the server', async () => {
@@ -68,7 +78,7 @@ describe('an outage', () => {
   it('continues a download at the first missing byte', async () => {
     const source = await createVolume('bucket', { '/a': '0123456789' });
     const destination = await createVolume('phone');
-    const read = cutFirstRead(source, 4);
+    const read = interruptFirstRead(source, 4);
     await startTransferJob({ source, destination });
 
     await jest.runAllTimersAsync();
@@ -80,7 +90,7 @@ describe('an outage', () => {
   it('restarts a download whose object changed between two ranges', async () => {
     const source = await createVolume('bucket', { '/a': '0123456789' });
     const destination = await createVolume('phone');
-    cutFirstRead(source, 4, () => writeFileTree(source, { '/a': 'abcdefghij' }));
+    interruptFirstRead(source, 4, () => writeFileTree(source, { '/a': 'abcdefghij' }));
     await startTransferJob({ source, destination });
 
     await jest.runAllTimersAsync();
@@ -129,7 +139,7 @@ describe('an outage', () => {
   });
 });
 
-describe('a pause by hand', () => {
+describe('a pause by the user', () => {
   async function startPausedCopy(destination) {
     const source = await createVolume('phone', { '/big': new Uint8Array(8 * MIB) });
     const { volume, reached, release } = blockCall(source, 'read');

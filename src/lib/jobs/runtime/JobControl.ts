@@ -78,6 +78,22 @@ export class JobControl {
     }
   }
 
+  /**
+   * For a check followed by a delete, to which `action` passes `pauseSignal`. A pause can last hours, so one
+   * that comes between the two restarts `action`.
+   */
+  async restartAfterPause(action: (pauseSignal: AbortSignal) => Promise<void>): Promise<void> {
+    for (;;) {
+      await this.waitUntilRunnable();
+      const pauseSignal = this.nextPauseSignal;
+      try {
+        return await action(pauseSignal);
+      } catch (error) {
+        if (!pauseSignal.aborted || error !== pauseSignal.reason) throw error;
+      }
+    }
+  }
+
   /** Pauses the job when `error` is a connectivity error, and rethrows any other. */
   pauseOrRethrow(error: unknown, provider: VolumeProvider): void {
     this.signal.throwIfAborted();

@@ -20,8 +20,14 @@ export function createJobProvider(provider: VolumeProvider, control: JobControl)
     return control.runResumable(provider, sendRequest);
   }
 
-  function runCall<Result>(sendRequest: () => Promise<Result>): Promise<Result> {
-    return limitConcurrency(() => runResumable(sendRequest));
+  /** `options.signal` prevents the next attempt, and does not abort a running one. */
+  function runCall<Result>(sendRequest: () => Promise<Result>, options?: CallOptions): Promise<Result> {
+    return limitConcurrency(() =>
+      runResumable(() => {
+        options?.signal?.throwIfAborted();
+        return sendRequest();
+      }),
+    );
   }
 
   function combineSignals(options?: CallOptions): AbortSignal {
@@ -73,11 +79,7 @@ export function createJobProvider(provider: VolumeProvider, control: JobControl)
       readResumably(provider, control, item, { ...options, signal: combineSignals(options) }),
     write: (path, content, options) =>
       runWrite((writeOptions) => provider.write(path, content, writeOptions), options),
-    delete: (item, options) =>
-      runCall(() => {
-        options?.signal?.throwIfAborted();
-        return provider.delete(item, { signal });
-      }),
+    delete: (item, options) => runCall(() => provider.delete(item, { signal }), options),
     rename: (item, path) => runRename(item, path, () => provider.rename(item, path, renameOptions)),
     createDirectory: (path) => runCall(() => provider.createDirectory(path, { signal })),
     replace:
@@ -88,7 +90,8 @@ export function createJobProvider(provider: VolumeProvider, control: JobControl)
       ((item, path, options) =>
         runWrite((writeOptions) => copy.call(provider, item, path, writeOptions), options)),
     deleteRecursively:
-      deleteRecursively && ((item) => runCall(() => deleteRecursively.call(provider, item, { signal }))),
+      deleteRecursively &&
+      ((item, options) => runCall(() => deleteRecursively.call(provider, item, { signal }), options)),
     listRecursively:
       listRecursively &&
       ((path) => listResumably(provider, control, () => listRecursively.call(provider, path, { signal }))),

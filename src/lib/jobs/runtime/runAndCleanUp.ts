@@ -22,7 +22,7 @@ export async function runAndCleanUp(
   services: RunServices,
   journalReady: Promise<void>,
 ): Promise<RunResult> {
-  const { control, journal, progress } = jobParts;
+  const { control, journal, progress, reservations } = jobParts;
   const { cleanupQueue } = services;
 
   async function execute(): Promise<void> {
@@ -50,5 +50,6 @@ export async function runAndCleanUp(
   // A cancelled operation may still be waiting for a request, and the cleanup must come after it.
   const cleanup = Promise.allSettled([execution]).then(() => cleanupQueue.cleanUp(journal));
   if (control.pauseReason !== 'unreachable') await waitAtMost(cleanup, CLEANUP_TIMEOUT_MS);
+  reservations.unlockDirectories();
   return result;
 }

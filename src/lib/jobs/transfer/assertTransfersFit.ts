@@ -1,4 +1,5 @@
 import type { FileItem } from '@/lib/files/FileItem';
+import { sumSizes } from '@/lib/files/sumSizes';
 
 import type { OperationContext } from '../OperationContext';
 import { assertFreeSpace } from '../write/assertFreeSpace';
@@ -21,14 +22,23 @@ export async function assertTransfersFit(
   if (!provider?.getUsage || (deletesSources && firstTransfer?.source.volumeId === provider.volumeId)) return;
 
   function isEntirelyNew({ key, directory, name, conflictPolicy }: Transfer): boolean {
-    if (journal.findRecord('directory', key) || journal.findRecord('write', key)?.state === 'committed')
+    if (journal.findRecord('directory', key) || journal.findRecord('write', key)?.state === 'committed') {
       return false;
+    }
     return conflictPolicy === 'keepBoth' || !directory.findChild(name);
   }
 
-  function sumTreeSizes(items: FileItem[] = []): number {
-    return items.reduce((sum, item) => sum + (item.isDir ? sumTreeSizes(tree.get(item.path)) : item.size), 0);
-  }
+  const newSources = transfers.filter(isEntirelyNew).map(({ source }) => source);
+  await assertFreeSpace(provider, sumTreeSizes(newSources, tree));
+}
 
-  await assertFreeSpace(provider, sumTreeSizes(transfers.filter(isEntirelyNew).map(({ source }) => source)));
+/** Goes level by level, because Hermes has a small stack. */
+function sumTreeSizes(sources: FileItem[], tree: SourceTree): number {
+  let byteCount = 0;
+  let items = sources;
+  while (items.length > 0) {
+    byteCount += sumSizes(items);
+    items = items.filter(({ isDir }) => isDir).flatMap(({ path }) => tree.get(path) ?? []);
+  }
+  return byteCount;
 }

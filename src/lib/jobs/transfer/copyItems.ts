@@ -4,9 +4,9 @@ import type { OperationContext } from '../OperationContext';
 import { ignoreItemError, runItem } from '../runItem';
 import type { DestinationDirectory } from '../write/DestinationDirectory';
 import { openSubdirectory } from '../write/openDirectories';
-import { removeEmptyDirectories } from '../write/removeEmptyDirectories';
 import { AliasGuard } from './AliasGuard';
 import { assertTransfersFit } from './assertTransfersFit';
+import { deleteSourceDirectories } from './deleteSource';
 import { FileCopier } from './FileCopier';
 import { orderTransfers } from './orderTransfers';
 import { scanSources } from './scanSources';
@@ -53,7 +53,7 @@ export async function copyItems(
   for (const { source, directory } of copiedDirectories) await keepDirectoryDate(context, source, directory);
   if (options.deletesSources) {
     const sourcePaths = copiedDirectories.map(({ source }) => source.path);
-    await removeEmptyDirectories(context, sourceProvider, sourcePaths);
+    await deleteSourceDirectories(context, sourceProvider, sourcePaths);
   }
 }
 

@@ -1,36 +1,41 @@
-import type { FileItem } from '@/lib/files/FileItem';
+import { type FileItem, getItemKey } from '@/lib/files/FileItem';
 import { isSameRevision } from '@/lib/files/Revision';
 import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
 
 import type { OperationContext } from '../OperationContext';
 import { getReference } from '../runItem';
+import { removeEmptyDirectories } from '../write/removeEmptyDirectories';
 
-/**
- * Deletes a moved file unless it has changed since it was read. A pause can last hours, so the checks are
- * repeated when one comes between them and the delete.
- */
-export async function deleteSource(
+/** Deletes a moved file unless it has changed since it was read. */
+export function deleteSource(
   context: OperationContext,
   item: FileItem,
   assertCopyIntact: () => Promise<void>,
 ): Promise<void> {
   const provider = context.getProvider(item.volumeId);
-  const { nextPauseSignal } = context.control;
-  await assertCopyIntact();
-  const currentItem = await statCurrentItem(provider, item);
-  if (!currentItem) return;
-  if (!isSameRevision(currentItem, item)) {
-    context.progress.addOutcome({ ...getReference(item), kind: 'kept', reason: 'changed' });
-    return;
-  }
+  return context.control.restartAfterPause(async (pauseSignal) => {
+    await assertCopyIntact();
+    const currentItem = await statCurrentItem(provider, item);
+    if (currentItem && !isSameRevision(currentItem, item)) {
+      context.progress.addOutcome({ ...getReference(item), kind: 'kept', reason: 'changed' });
+      return;
+    }
 
-  try {
-    await provider.delete(item, { signal: nextPauseSignal });
+    if (currentItem) await provider.delete(item, { signal: pauseSignal });
+    void context.journal.saveRecord({ type: 'deletion', key: getItemKey(item) });
     context.mediaScans.addPath(provider, item.path);
-  } catch (error) {
-    if (error !== nextPauseSignal.reason) throw error;
-    await deleteSource(context, item, assertCopyIntact);
-  }
+  });
+}
+
+/** Deletes the directories that a move has emptied. */
+export async function deleteSourceDirectories(
+  context: OperationContext,
+  provider: VolumeProvider,
+  paths: string[],
+): Promise<void> {
+  await removeEmptyDirectories(context, provider, paths, (path) => {
+    void context.journal.saveRecord({ type: 'deletion', key: getItemKey({ path }) });
+  });
 }
 
 async function statCurrentItem(provider: VolumeProvider, item: FileItem): Promise<FileItem | null> {

@@ -44,6 +44,7 @@ export async function findRemainingSources(
     const key = getItemKey(source);
     const record = context.journal.findRecord('write', key);
     if (record?.state === 'committed' && record.method === 'rename') return;
+    if (context.journal.findRecord('deletion', key)) return;
 
     const item = listedItems.get(key) ?? (await statSource(source));
     if (item?.isDir === source.isDir) {

@@ -3,11 +3,11 @@ import { isAppInternalItem } from '@/lib/files/visibility';
 import type { OperationContext } from '../OperationContext';
 import { runItem } from '../runItem';
 import { openSubdirectory } from '../write/openDirectories';
-import { removeEmptyDirectories } from '../write/removeEmptyDirectories';
 import { reserveTarget } from '../write/reserveTarget';
 import { copyItems } from './copyItems';
-import { tryMoveByRename } from './tryMoveByRename';
+import { deleteSourceDirectories } from './deleteSource';
 import { createTransfer, type Transfer } from './Transfer';
+import { tryMoveByRename } from './tryMoveByRename';
 
 /** Moves each item by one rename where the volume can, and hands the others to `moveByCopy`. */
 export async function moveItems(
@@ -59,15 +59,17 @@ export async function moveItems(
   // The scan counts these again, file by file.
   context.progress.addTotals(-transfersToCopy.size, 0);
   await moveByCopy([...transfersToCopy]);
-  if (transfers[0])
-    await removeEmptyDirectories(context, transfers[0].directory.provider, mergedDirectoryPaths);
+  if (transfers[0]) {
+    await deleteSourceDirectories(context, transfers[0].directory.provider, mergedDirectoryPaths);
+  }
 }
 
 function mayRename({ journal }: OperationContext, { key, source, directory }: Transfer): boolean {
   const { provider } = directory;
   // A bucket renames by copying. Through the write path, that copy is journalled and versions keep their order.
-  if (source.volumeId !== provider.volumeId || (provider.traits.hasAtomicWrite && provider.copy))
+  if (source.volumeId !== provider.volumeId || (provider.traits.hasAtomicWrite && provider.copy)) {
     return false;
+  }
   const hasCopyStarted =
     journal.findRecord('directory', key)?.isNew || journal.findRecord('write', key)?.state === 'committed';
   return !hasCopyStarted;

@@ -1,13 +1,13 @@
 import type { FileItem } from '@/lib/files/FileItem';
 import { getComparisonKey } from '@/lib/files/names';
-import { getParentPath, getRelativePath, joinPath, ROOT_PATH } from '@/lib/files/paths';
+import { getParentPath, getRelativePath, joinPath, listPathsFromRoot } from '@/lib/files/paths';
 
 import type { TransferRequest } from '../JobRequest';
 import type { OperationContext } from '../OperationContext';
 import { getReference, runItem } from '../runItem';
+import { openDestination, openDirectoryPath } from '../write/openDirectories';
 import { findRemainingSources } from './findRemainingSources';
 import { createTransfer, type Transfer } from './Transfer';
-import { openDestination, openDirectoryPath } from '../write/openDirectories';
 
 /** Pairs each source that is still to be copied or moved with its destination directory. */
 export async function planTransfers(
@@ -15,7 +15,7 @@ export async function planTransfers(
   request: TransferRequest,
 ): Promise<Transfer[]> {
   context.progress.setScanning(true);
-  const sources = await findRemainingSources(context, dropNestedSources(request.sources));
+  const sources = await findRemainingSources(context, await dropNestedSources(context, request.sources));
   const destination = await openDestination(context, request.destination);
   const transfers: Transfer[] = [];
   for (const source of sources) {
@@ -44,12 +44,17 @@ export async function planTransfers(
 }
 
 /** A source inside another source directory is transferred with that directory. */
-function dropNestedSources(sources: FileItem[]): FileItem[] {
+async function dropNestedSources({ control }: OperationContext, sources: FileItem[]): Promise<FileItem[]> {
   const directoryPaths = new Set(sources.filter(({ isDir }) => isDir).map(({ path }) => path));
   if (directoryPaths.size === 0) return sources;
-  return sources.filter(
-    ({ path }) => !listAncestorPaths(path).some((ancestor) => directoryPaths.has(ancestor)),
-  );
+
+  const outerSources: FileItem[] = [];
+  for (const source of sources) {
+    await control.waitUntilRunnable();
+    const ancestorPaths = listPathsFromRoot(getParentPath(source.path));
+    if (!ancestorPaths.some((path) => directoryPaths.has(path))) outerSources.push(source);
+  }
+  return outerSources;
 }
 
 function isOwnDestination({ source, directory }: Transfer): boolean {
@@ -61,12 +66,7 @@ function isOwnDestination({ source, directory }: Transfer): boolean {
 /** Makes the job keep both where it would otherwise overwrite, or merge into, its own source. */
 function protectSource({ reservations }: OperationContext, { source, directory }: Transfer): void {
   if (source.volumeId !== directory.provider.volumeId) return;
-  for (const path of [source.path, ...listAncestorPaths(source.path)]) {
+  for (const path of listPathsFromRoot(source.path)) {
     reservations.protectPath(directory.provider, path);
   }
-}
-
-function listAncestorPaths(path: string): string[] {
-  const parentPath = getParentPath(path);
-  return parentPath === ROOT_PATH ? [] : [parentPath, ...listAncestorPaths(parentPath)];
 }

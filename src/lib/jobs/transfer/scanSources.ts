@@ -49,8 +49,9 @@ export async function scanSources(
   context.progress.setScanning(true);
   await forEachConcurrently(sources, provider.traits.maxConcurrency, async (source) => {
     await addItem(source);
-    if (source.isDir)
+    if (source.isDir) {
       await scanDirectory(source).catch((error: unknown) => reportUnreadable(source.path, error));
+    }
   });
   context.progress.setScanning(false);
   return tree;

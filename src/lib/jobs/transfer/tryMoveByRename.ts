@@ -14,6 +14,7 @@ export async function tryMoveByRename(
   target: Target,
 ): Promise<'done' | 'unsupported'> {
   const { source, directory } = transfer;
+  context.reservations.assertUnlocked(directory.provider, source.path);
   const record = createWriteRecord(transfer, target, {
     method: 'rename',
     stagedPath: source.path,

@@ -12,8 +12,8 @@ export async function isCommitIntact(file: FileWrite, record: WriteRecord): Prom
   if (state !== 'committed' || !committedRevision) return false;
   if (file.sourceItem && !(sourceRevision && isSameRevision(file.sourceItem, sourceRevision))) return false;
 
-  const { provider } = file.directory;
-  const listedItem = file.directory.findChild(getBaseName(path));
+  const { provider, isListingStale } = file.directory;
+  const listedItem = isListingStale ? undefined : file.directory.findChild(getBaseName(path));
   const isListed = listedItem?.path === path && isSameRevision(listedItem, committedRevision);
   const item = isListed ? listedItem : await provider.stat({ path, remoteId: committedRevision.remoteId });
   if (!item || !isSameRevision(item, committedRevision)) return false;

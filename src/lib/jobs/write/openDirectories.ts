@@ -66,8 +66,9 @@ async function openTarget(
   // Some servers omit dot files from a listing.
   const mayBeUnlisted = !existingItem && provider.traits.requiresNetwork && isHiddenName(getBaseName(path));
   const unlistedItem = mayBeUnlisted && (await provider.stat({ path }));
-  if (unlistedItem)
+  if (unlistedItem) {
     return openTarget(context, request, reserveAfterCollision(context, request, path, unlistedItem));
+  }
 
   const record: DirectoryRecord = {
     type: 'directory',

@@ -1,4 +1,5 @@
 import { forEachConcurrently } from '@/lib/async/forEachConcurrently';
+import type { FileItem } from '@/lib/files/FileItem';
 import { isSameRevision } from '@/lib/files/Revision';
 import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
 
@@ -23,7 +24,14 @@ export async function removeCreatedItems(
 
   const fileRecords = createdRecords.filter((record) => record.type === 'write');
   await forEachConcurrently(fileRecords, provider.traits.maxConcurrency, (record) =>
-    runItem(context, record, () => removeFile(context, provider, record, hasSource)),
+    runItem(context, record, () =>
+      context.control.restartAfterPause(async (pauseSignal) => {
+        const item = await findRemovableFile(context, provider, record, await hasSource(record));
+        if (!item) return;
+        await provider.delete(item, { signal: pauseSignal });
+        context.mediaScans.addPath(provider, item.path);
+      }),
+    ),
   );
   const directoryPaths = createdRecords.filter(({ type }) => type === 'directory').map(({ path }) => path);
   await removeEmptyDirectories(context, provider, directoryPaths);
@@ -34,23 +42,18 @@ export async function removeCreatedItems(
   }
 }
 
-async function removeFile(
-  { progress, mediaScans }: OperationContext,
+/** Null for a file that is gone, and for one that must be kept, which it reports. */
+async function findRemovableFile(
+  { progress }: OperationContext,
   provider: VolumeProvider,
-  record: WriteRecord,
-  hasSource: (record: WriteRecord) => Promise<boolean>,
-): Promise<void> {
-  const { path, committedRevision } = record;
-  const isSourcePresent = await hasSource(record);
+  { path, committedRevision }: WriteRecord,
+  isSourcePresent: boolean,
+): Promise<FileItem | null> {
   const item = await provider.stat({ path, remoteId: committedRevision?.remoteId });
-  if (!item && !(committedRevision?.remoteId && (await provider.stat({ path })))) return;
+  if (!item && !(committedRevision?.remoteId && (await provider.stat({ path })))) return null;
 
-  if (!item || !committedRevision || !isSameRevision(item, committedRevision)) {
-    progress.addOutcome({ path, kind: 'kept', reason: 'changed' });
-  } else if (!isSourcePresent) {
-    progress.addOutcome({ path, kind: 'kept', reason: 'sourceMissing' });
-  } else {
-    await provider.delete(item);
-    mediaScans.addPath(provider, path);
-  }
+  const isUnchanged = item && committedRevision && isSameRevision(item, committedRevision);
+  if (isUnchanged && isSourcePresent) return item;
+  progress.addOutcome({ path, kind: 'kept', reason: isUnchanged ? 'sourceMissing' : 'changed' });
+  return null;
 }

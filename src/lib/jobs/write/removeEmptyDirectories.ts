@@ -12,6 +12,7 @@ export async function removeEmptyDirectories(
   context: OperationContext,
   provider: VolumeProvider,
   paths: string[],
+  onRemoved?: (path: string) => void,
 ): Promise<void> {
   if (paths.length === 0) return;
   const nonEmptyPaths = new Set(
@@ -24,6 +25,7 @@ export async function removeEmptyDirectories(
     try {
       const item = await provider.stat({ path });
       if (item?.isDir) await provider.delete(item);
+      onRemoved?.(path);
       return true;
     } catch (error) {
       if (hasVolumeErrorCode(error, 'notEmpty')) {

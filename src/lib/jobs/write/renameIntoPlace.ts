@@ -6,9 +6,9 @@ import type { VolumeProvider, WriteResult } from '@/lib/volumes/VolumeProvider';
 
 import type { WriteRecord } from '../journal/journalRecords';
 import type { OperationContext } from '../OperationContext';
-import { reserveAfterCollision, type Target, type TargetRequest } from './reserveTarget';
-import { createTemporaryPath, getTargetFields } from './writeRecords';
 import { settleWrite } from '../recovery/settleWrite';
+import { refreshTarget, reserveAfterCollision, type Target, type TargetRequest } from './reserveTarget';
+import { createTemporaryPath, getTargetFields } from './writeRecords';
 
 /**
  * Gives the complete `stagedItem` its final name and commits `record`. Resolves to null when the name turns out
@@ -23,6 +23,19 @@ export async function renameIntoPlace(
 ): Promise<WriteRecord | null> {
   const { journal } = context;
   const { provider, path: directoryPath } = request.directory;
+
+  async function changeTarget(nextTarget: Target | null): Promise<WriteRecord | null> {
+    if (!nextTarget) {
+      await settleWrite(provider, journal, record);
+      return null;
+    }
+    await journal.saveRecord(record, getTargetFields(nextTarget));
+    return renameIntoPlace(context, request, nextTarget, record, stagedItem);
+  }
+
+  const currentTarget = await refreshTarget(context, request, target);
+  if (currentTarget !== target) return changeTarget(currentTarget);
+
   const backupPath = target.existingItem && !provider.replace ? createTemporaryPath(directoryPath) : null;
   await journal.saveRecord(record, { state: 'verified', backupPath });
   if (backupPath) journal.file.assertDurable();
@@ -37,14 +50,7 @@ export async function renameIntoPlace(
     const isCollision = !target.existingItem && hasVolumeErrorCode(error, 'alreadyExists');
     const occupant = isCollision ? await provider.stat({ path: target.path }) : null;
     if (!occupant) throw error;
-
-    const nextTarget = reserveAfterCollision(context, request, target.path, occupant);
-    if (!nextTarget) {
-      await settleWrite(provider, journal, record);
-      return null;
-    }
-    await journal.saveRecord(record, getTargetFields(nextTarget));
-    return renameIntoPlace(context, request, nextTarget, record, stagedItem);
+    return changeTarget(reserveAfterCollision(context, request, target.path, occupant));
   }
 }
 

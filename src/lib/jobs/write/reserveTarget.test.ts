@@ -152,4 +152,13 @@ describe('name conflicts', () => {
 
     expect(await readTextTree(volume)).toEqual(expectedTree);
   });
+
+  it.each([{}, { '/.trash': null }])(
+    'keeps a directory named .trash out of the trash of %j',
+    async (destinationTree) => {
+      const { tree } = await copyToPhone({ '/.trash/a': 'a' }, destinationTree, 'overwrite');
+
+      expect(tree).toEqual({ ...destinationTree, '/.trash (2)/a': 'a' });
+    },
+  );
 });

@@ -1,10 +1,13 @@
 import type { FileItem, ItemReference } from '@/lib/files/FileItem';
 import { createUniqueName, isHiddenName, sanitizeName } from '@/lib/files/names';
 import { getBaseName, joinPath } from '@/lib/files/paths';
+import { isSameRevision } from '@/lib/files/Revision';
+import { isTrashDirectoryPath } from '@/lib/trash/trashLayout';
 
 import { JobError } from '../JobError';
 import type { ConflictPolicy } from '../JobRequest';
 import type { DestinationRecord } from '../journal/journalRecords';
+import { isModifiedSinceRequest, isRequestStale } from '../journal/requestAge';
 import type { OperationContext } from '../OperationContext';
 import { getReference } from '../runItem';
 import type { DestinationDirectory } from './DestinationDirectory';
@@ -48,13 +51,26 @@ export function reserveAfterCollision(
   occupant: FileItem,
 ): Target | null {
   const name = getBaseName(path);
-  request.directory.addChild(name, occupant);
   // Some servers omit dot files. Any other file is new, or is this job's own under a name in another case.
-  const appliesPolicy = occupant.isDir || isHiddenName(name);
+  const appliesPolicy = occupant.isDir || (isHiddenName(name) && !request.directory.findChild(name));
+  request.directory.addChild(name, occupant);
   return reserveTarget(context, appliesPolicy ? request : { ...request, conflictPolicy: 'keepBoth' });
 }
 
-function chooseTarget({ reservations }: OperationContext, request: TargetRequest): Target | null {
+/** Resolves to `target` itself unless the file that it replaces was changed or deleted during a pause. */
+export async function refreshTarget(
+  context: OperationContext,
+  request: TargetRequest,
+  target: Target,
+): Promise<Target | null> {
+  if (!target.existingItem || !request.directory.isListingStale) return target;
+  const occupant = await request.directory.provider.stat({ path: target.path });
+  if (!occupant) return { ...target, existingItem: null };
+  if (isSameRevision(occupant, target.existingItem)) return target;
+  return reserveAfterCollision(context, request, target.path, occupant);
+}
+
+function chooseTarget({ journal, reservations }: OperationContext, request: TargetRequest): Target | null {
   const { key, directory, isDir = false, conflictPolicy } = request;
   const { provider } = directory;
   const legalName = sanitizeName(request.name, isDir, provider.traits);
@@ -63,6 +79,7 @@ function chooseTarget({ reservations }: OperationContext, request: TargetRequest
   function isReserved(name: string): boolean {
     const path = joinPath(directory.path, name);
     const canShareWithOtherJob = isDir && conflictPolicy !== 'keepBoth' && name === legalName;
+    if (isTrashDirectoryPath(path, provider.traits)) return true;
     if (reservations.isReservedForOtherItem(provider, path, key)) return true;
     return !canShareWithOtherJob && reservations.isReservedByOtherJob(provider, path);
   }
@@ -78,14 +95,19 @@ function chooseTarget({ reservations }: OperationContext, request: TargetRequest
   if (!existingItem || conflictPolicy === 'keepBoth') return chooseUnusedName();
 
   const path = joinPath(directory.path, existingItem.name);
+  if (isTrashDirectoryPath(path, provider.traits)) return chooseUnusedName();
   const existingTarget: Target = { path, existingItem, renameReason: illegalNameReason };
   if (conflictPolicy === 'merge') return existingItem.isDir ? existingTarget : chooseUnusedName();
-  if (illegalNameReason || reservations.isReservedForOtherItem(provider, path, key))
+  if (illegalNameReason || reservations.isReservedForOtherItem(provider, path, key)) {
     return chooseUnusedName();
+  }
   if (isDir && existingItem.isDir) return existingTarget;
   if (conflictPolicy === 'skip') return null;
   if (isDir || existingItem.isDir) {
     throw new JobError('typeConflict', `A file and a directory cannot replace each other at path=${path}`);
   }
-  return isReserved(legalName) ? chooseUnusedName() : existingTarget;
+  // The user agreed to replace what existed then, not what has been written since.
+  const isNewerThanRequest =
+    isRequestStale(journal.header) && isModifiedSinceRequest(existingItem, journal.header);
+  return isNewerThanRequest || isReserved(legalName) ? chooseUnusedName() : existingTarget;
 }

@@ -1,4 +1,6 @@
 import type { FileItem } from '@/lib/files/FileItem';
+import { isSameRevision } from '@/lib/files/Revision';
+import { hasVolumeErrorCode } from '@/lib/volumes/VolumeError';
 import type { WriteOptions, WriteResult } from '@/lib/volumes/VolumeProvider';
 
 import type { WriteRecord } from '../journal/journalRecords';
@@ -11,7 +13,7 @@ import type { FileWrite } from './FileWrite';
 /** A native transfer was aborted because the user paused the job. */
 export class WritePausedError extends Error {}
 
-/** An atomic write would have replaced an item that appeared while the job was paused. */
+/** An atomic write would have replaced an item that the job's listing did not show. */
 export class PathOccupiedError extends Error {
   constructor(readonly occupant: FileItem) {
     super(`An unlisted item exists at path=${occupant.path}`);
@@ -27,18 +29,31 @@ export async function sendContent(
   const { provider } = file.directory;
   await context.control.waitUntilRunnable();
   if (file.size !== null && isLargeFile(file.size)) await assertFreeSpace(provider, file.size);
-  if (record.method === 'atomic' && !record.replacedRevision && file.directory.isListingStale) {
-    const occupant = await provider.stat({ path: record.path });
-    if (occupant) throw new PathOccupiedError(occupant);
-  }
+  if (record.method === 'atomic' && file.directory.isListingStale) await assertTargetUnchanged(file, record);
 
   await context.journal.saveRecord(record, { state: 'started' });
   file.progress?.setByteCount(0);
-  const result = await transferBytes(context, file, record);
+  const result = await transferBytes(context, file, record).catch(async (error: unknown) => {
+    const canUseOtherPath = file.isRepeatable && hasVolumeErrorCode(error, 'alreadyExists');
+    const occupant = canUseOtherPath && (await provider.stat({ path: record.path }));
+    throw occupant ? new PathOccupiedError(occupant) : error;
+  });
   if (file.modifiedAt !== null) {
     await provider.setModifiedAt?.(record.stagedPath, file.modifiedAt).catch(ignoreItemError);
   }
   return result;
+}
+
+/** `isExclusive` does not cover an overwrite, and some servers ignore it. */
+async function assertTargetUnchanged(
+  file: FileWrite,
+  { path, replacedRevision }: WriteRecord,
+): Promise<void> {
+  if (file.previousVersion) return;
+  const occupant = await file.directory.provider.stat({ path });
+  if (occupant && !(replacedRevision && isSameRevision(occupant, replacedRevision))) {
+    throw new PathOccupiedError(occupant);
+  }
 }
 
 function transferBytes(
@@ -71,7 +86,8 @@ function transferBytes(
     }
   }
 
-  const options: WriteOptions = { onProgress, signal: pauseController?.signal };
+  const isExclusive = record.method === 'atomic' && !record.replacedRevision;
+  const options: WriteOptions = { onProgress, isExclusive, signal: pauseController?.signal };
   if (file.sourceItem?.volumeId === provider.volumeId && provider.copy) {
     return provider.copy(file.sourceItem, record.stagedPath, options);
   }

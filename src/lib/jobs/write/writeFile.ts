@@ -41,6 +41,8 @@ async function writeUntilSettled(context: OperationContext, file: FileWrite): Pr
       // An unsettled record must stay in the journal for the cleanup, so no new attempt may replace it.
       if (!isWriteSettled(record)) throw error;
       if (error instanceof PathOccupiedError) {
+        // `settleWrite` takes an occupant of the expected size for this write's own.
+        await context.journal.saveRecord(record, { state: 'discarded' });
         target = reserveAfterCollision(context, file, record.path, error.occupant);
       } else if (!file.isRepeatable || !isInterruption(error)) {
         throw error;
@@ -75,6 +77,8 @@ async function attemptWrite(
   target: Target,
   record: WriteRecord,
 ): Promise<WriteRecord | null> {
+  const { provider, path } = file.directory;
+  if (record.method === 'staged') context.reservations.lockDirectory(provider, path);
   const writtenItem = await writeAndVerify(context, file, record);
   if (record.method === 'staged') return renameIntoPlace(context, file, target, record, writtenItem);
 
