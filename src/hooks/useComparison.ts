@@ -12,9 +12,9 @@ interface ComparisonControl {
   stopComparison(): void;
 }
 
-/** Compares the two panes on mount, when `basis` changes, and after each job. */
+/** Compares the two panes on mount, when `basis` changes, and after each job. Hidden files count, as a copy takes them. */
 export function useComparison(basis: ComparisonBasis): ComparisonControl {
-  const { jobQueue, messages, panes, settings, volumes } = useServices();
+  const { jobQueue, messages, panes, volumes } = useServices();
   const [comparison, setComparison] = useState<Comparison | null>(null);
   const controllerRef = useRef<AbortController>(null);
 
@@ -31,7 +31,7 @@ export function useComparison(basis: ComparisonBasis): ComparisonControl {
         return { provider: volumes.getProvider(volumeId), path };
       });
       await runComparison(
-        { roots, basis, showHidden: settings.getState().showHidden },
+        { roots, basis, showHidden: true },
         {
           signal: controller.signal,
           onSnapshot(snapshot) {
@@ -41,7 +41,7 @@ export function useComparison(basis: ComparisonBasis): ComparisonControl {
       );
     }
     comparePanes().catch(messages.showError);
-  }, [basis, messages, panes, settings, stopComparison, volumes]);
+  }, [basis, messages, panes, stopComparison, volumes]);
 
   useEffect(() => {
     startComparison();

@@ -5,6 +5,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { Connection } from '@/lib/connections/Connection';
 import { type ConnectionFields, createConnectionFormSchema } from '@/lib/connections/connectionForm';
 import { type ErrorCode, getErrorCode } from '@/lib/errors/describeError';
+import { saveConnectionForm } from '@/stores/commands/connectionCommands';
 
 import { useServices } from './useServices';
 
@@ -41,13 +42,13 @@ interface ConnectionForm {
 
 /** `connectionId` is undefined for a new connection. A stored secret is never loaded into the form. */
 export function useConnectionForm(connectionId: string | undefined): ConnectionForm {
-  const { connections } = useServices();
+  const services = useServices();
   const [testErrorCode, setTestErrorCode] = useState<ErrorCode | null>(null);
   const [savedConnection, setSavedConnection] = useState<Connection | null>(null);
   const controllerRef = useRef<AbortController>(null);
   const form = useForm<ConnectionFields>({
     resolver: zodResolver(createConnectionFormSchema({ isEditing: connectionId !== undefined })),
-    defaultValues: { ...EMPTY_FIELDS, ...connections.findConnection(connectionId) },
+    defaultValues: { ...EMPTY_FIELDS, ...services.connections.findConnection(connectionId) },
   });
 
   useEffect(() => () => controllerRef.current?.abort(), []);
@@ -57,7 +58,7 @@ export function useConnectionForm(connectionId: string | undefined): ConnectionF
     controllerRef.current = controller;
     try {
       setSavedConnection(
-        await connections.saveConnection(fields, { connectionId, signal: controller.signal }),
+        await saveConnectionForm(services, fields, { connectionId, signal: controller.signal }),
       );
     } catch (error) {
       const errorCode = getErrorCode(error);

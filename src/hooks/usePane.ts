@@ -9,6 +9,7 @@ import { getSelectedItems, getSelectedKeys, getVisibleItems } from '@/stores/pan
 import type { PaneId, PaneState } from '@/stores/PaneState';
 
 import { useServices } from './useServices';
+import { useVolume } from './useVolume';
 
 export function usePane<Value>(paneId: PaneId, selectValue: (pane: PaneState) => Value): Value {
   return useStore(useServices().panes, (state) => selectValue(state.panes[paneId]));
@@ -46,4 +47,8 @@ export function useSelectedItems(paneId: PaneId): FileItem[] {
 
 export function useIsItemSelected(paneId: PaneId, item: FileItem): boolean {
   return usePane(paneId, (pane) => getSelectedKeys(pane.selection).has(getItemKey(item)));
+}
+
+export function useIsPaneWritable(paneId: PaneId): boolean {
+  return useVolume(usePaneLocation(paneId).volumeId)?.writable ?? false;
 }

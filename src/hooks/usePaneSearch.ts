@@ -5,7 +5,6 @@ import type { SearchRun } from '@/lib/search/SearchRun';
 import type { PaneId } from '@/stores/PaneState';
 import type { SearchCriteria } from '@/stores/searchStore';
 
-import { usePane } from './usePane';
 import { useServices } from './useServices';
 
 const TYPING_DEBOUNCE_MS = 250;
@@ -21,8 +20,7 @@ interface PaneSearch {
 /** The search form's state. It starts from the pane's earlier search, whose results stay until the form changes. */
 export function usePaneSearch(paneId: PaneId): PaneSearch {
   const { messages, searches } = useServices();
-  const searchId = usePane(paneId, (pane) => pane.searchId);
-  const run = useStore(searches, (state) => (searchId === null ? undefined : state.runById[searchId]));
+  const run = useStore(searches, () => searches.findRun(paneId));
   const [criteria, setCriteria] = useState<SearchCriteria>({
     query: run?.query ?? '',
     recursive: run?.recursive ?? true,

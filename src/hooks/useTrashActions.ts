@@ -4,6 +4,7 @@ import { getBaseName } from '@/lib/files/paths';
 import { isJobActive } from '@/lib/jobs/jobStates';
 import { formatCount } from '@/lib/text/quantities';
 import type { TrashEntry } from '@/lib/trash/TrashEntry';
+import { refreshPanes } from '@/stores/commands/refreshPanes';
 
 import { useJobs } from './useJobs';
 import { useServices } from './useServices';
@@ -17,7 +18,8 @@ interface TrashActions {
 }
 
 export function useTrashActions(): TrashActions {
-  const { jobQueue, messages, overlays, trash } = useServices();
+  const services = useServices();
+  const { jobQueue, messages, overlays, trash } = services;
   const [deletingBatches, setDeletingBatches] = useState<TrashEntry[][]>([]);
   const restoringEntries = useJobs()
     .filter(isJobActive)
@@ -28,6 +30,7 @@ export function useTrashActions(): TrashActions {
     setDeletingBatches((batches) => [...batches, entries]);
     trash
       .deleteForever(entries)
+      .then(() => refreshPanes(services))
       .finally(() => setDeletingBatches((batches) => batches.filter((batch) => batch !== entries)))
       .catch(messages.showError);
   }

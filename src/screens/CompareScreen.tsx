@@ -16,28 +16,31 @@ export function CompareScreen(): ReactElement {
   const { comparison, startComparison, stopComparison } = useComparison(basis);
   const selection = useEntrySelection();
 
+  const footer = comparison && (
+    <>
+      <JobStrip />
+      <ComparisonCopyButtons comparison={comparison} selection={selection} />
+    </>
+  );
+
   return (
-    <Screen>
+    <Screen footer={footer}>
       <TopBar title="Compare panes" />
       {comparison && (
-        <>
-          <Card>
-            <ComparisonList
-              comparison={comparison}
-              selection={selection}
-              header={
-                <ComparisonHeader
-                  comparison={comparison}
-                  onBasisChange={setBasis}
-                  onStart={startComparison}
-                  onStop={stopComparison}
-                />
-              }
-            />
-          </Card>
-          <JobStrip />
-          <ComparisonCopyButtons comparison={comparison} selection={selection} />
-        </>
+        <Card>
+          <ComparisonList
+            comparison={comparison}
+            selection={selection}
+            header={
+              <ComparisonHeader
+                comparison={comparison}
+                onBasisChange={setBasis}
+                onStart={startComparison}
+                onStop={stopComparison}
+              />
+            }
+          />
+        </Card>
       )}
     </Screen>
   );

@@ -25,7 +25,7 @@ export function SdGrantScreen({ navigation, route }: ScreenProps<'SdGrant'>): Re
   const colors = useColors();
   const [hasPickedWrongDirectory, setHasPickedWrongDirectory] = useState(false);
 
-  function openCard(): void {
+  function openSdCard(): void {
     if (panes.getPane(paneId).volumeId !== volumeId)
       panes.openDirectory(paneId, { volumeId, path: ROOT_PATH });
     navigation.goBack();
@@ -33,13 +33,13 @@ export function SdGrantScreen({ navigation, route }: ScreenProps<'SdGrant'>): Re
 
   async function refuseGrant(): Promise<void> {
     await localVolumes.refuseSdGrant(volumeId);
-    openCard();
+    openSdCard();
   }
 
   async function requestGrant(): Promise<void> {
     const outcome = await localVolumes.requestSdGrant(volumeId);
     setHasPickedWrongDirectory(outcome === 'wrongDirectory');
-    if (outcome === 'granted') openCard();
+    if (outcome === 'granted') openSdCard();
     if (outcome === 'cancelled') await refuseGrant();
   }
 
@@ -65,8 +65,7 @@ export function SdGrantScreen({ navigation, route }: ScreenProps<'SdGrant'>): Re
   return (
     <Screen>
       <TopBar />
-      <SetupPage footer={footer}>
-        <IconCircle icon="micro-sd" size={104} />
+      <SetupPage artwork={<IconCircle icon="micro-sd" size={104} />} footer={footer}>
         <AppText role="heading" variant="pageTitle">
           {'Allow access to\nyour SD card'}
         </AppText>

@@ -21,12 +21,12 @@ import type { ScreenProps } from './routes';
 
 export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): ReactElement {
   const { paneId } = route.params;
-  const { panes, searches, volumes } = useServices();
+  const { searches, volumes } = useServices();
   const directoryName = formatLocationName(usePaneLocation(paneId), volumes.getLabel);
   const { criteria, run, changeQuery, searchNow } = usePaneSearch(paneId);
 
   function revealHit(hit: SearchHit): void {
-    panes.revealItem(paneId, hit.item);
+    searches.revealHit(paneId, hit);
     navigation.goBack();
   }
 

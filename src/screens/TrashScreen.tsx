@@ -5,9 +5,9 @@ import { useStore } from 'zustand';
 
 import { getVolumeIcon } from '@/components/files/getVolumeIcon';
 import { JobStrip } from '@/components/jobs/JobStrip';
-import { PaneSkeleton } from '@/components/pane/PaneSkeleton';
 import { TrashEntryRow } from '@/components/trash/TrashEntryRow';
 import { Card } from '@/components/ui/Card';
+import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { PillButton } from '@/components/ui/PillButton';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { Screen } from '@/components/ui/Screen';
@@ -16,6 +16,7 @@ import { Tile } from '@/components/ui/Tile';
 import { TopBar } from '@/components/ui/TopBar';
 import { useAsyncResult } from '@/hooks/useAsyncResult';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useServices } from '@/hooks/useServices';
 import { useTrashActions } from '@/hooks/useTrashActions';
 import { useTrashEntries } from '@/hooks/useTrashEntries';
@@ -33,6 +34,7 @@ export function TrashScreen({ route }: ScreenProps<'Trash'>): ReactElement {
   const { settings, trash, volumes } = useServices();
   const entries = useTrashEntries(volumeId);
   const retentionDays = useStore(settings, (state) => state.trashRetentionDays);
+  const guardPress = useDoubleTapGuard();
   const now = useCurrentTime(CLOCK_INTERVAL_MS);
   const { isPending, errorCode } = useAsyncResult(
     useCallback(() => trash.synchronize(volumeId), [trash, volumeId]),
@@ -49,7 +51,7 @@ export function TrashScreen({ route }: ScreenProps<'Trash'>): ReactElement {
 
   const hasEntries = entries.length > 0;
   return (
-    <Screen>
+    <Screen footer={<JobStrip />}>
       <TopBar title="Trash">
         <PillButton
           variant="destructiveText"
@@ -74,8 +76,15 @@ export function TrashScreen({ route }: ScreenProps<'Trash'>): ReactElement {
         style={styles.summary}
       />
       <Card>
-        {!hasEntries && isPending && <PaneSkeleton />}
-        {!hasEntries && !isPending && (
+        {!hasEntries && isPending && <ListSkeleton />}
+        {!hasEntries && errorCode && (
+          <Placeholder
+            icon="alert-circle-outline"
+            title="The trash couldn’t be read"
+            message={describeErrorCode(errorCode).advice}
+          />
+        )}
+        {!hasEntries && !isPending && !errorCode && (
           <Placeholder
             icon="trash-can-outline"
             title="The trash is empty"
@@ -90,14 +99,13 @@ export function TrashScreen({ route }: ScreenProps<'Trash'>): ReactElement {
                 entry={entry}
                 deletionText={describeDeletion(entry.deletedAt, retentionDays, now)}
                 isBusy={busyEntryIds.has(entry.id)}
-                onRestore={() => restoreEntry(entry)}
+                onRestore={() => guardPress(() => restoreEntry(entry))}
                 onDelete={() => requestDeleteForever(entry)}
               />
             )}
           />
         )}
       </Card>
-      <JobStrip />
     </Screen>
   );
 }

@@ -54,9 +54,14 @@ export function WelcomeScreen(): ReactElement {
 
   return (
     <Screen>
-      <SetupPage footer={footer}>
-        <View style={styles.spacer} />
-        <Logo size={86} />
+      <SetupPage
+        artwork={
+          <View style={styles.logo}>
+            <Logo size={86} />
+          </View>
+        }
+        footer={footer}
+      >
         <AppText role="heading" variant="pageTitle" style={styles.title}>
           <AppText variant="pageTitle" color="primary" style={styles.greeting}>
             {'Welcome to\n'}
@@ -78,7 +83,7 @@ export function WelcomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  spacer: { flexGrow: 1, maxHeight: 56 },
+  logo: { flexGrow: 1, maxHeight: 160, justifyContent: 'flex-end' },
   title: { marginBottom: 16 },
   greeting: { fontFamily: FONT_FAMILIES.regular },
   feature: { flexDirection: 'row', gap: 16, marginBottom: 6 },

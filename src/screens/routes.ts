@@ -4,7 +4,7 @@ import type { PaneId } from '@/stores/PaneState';
 
 export type RootRoutes = {
   Welcome: undefined;
-  Tabs: undefined;
+  Tabs: { screen: 'Files' } | undefined;
   Search: { paneId: PaneId };
   Trash: { volumeId: string };
   /** Without `connectionId`, adds a connection and opens it in the pane. */
@@ -20,7 +20,7 @@ declare global {
   namespace ReactNavigation {
     /** Types `useNavigation` in every component. */
     interface RootParamList extends RootRoutes {
-      Tabs: undefined;
+      Welcome: undefined;
     }
   }
 }

@@ -1,6 +1,6 @@
 import { getLocationKey, parseLocationKey } from '@/lib/files/locations';
 import { ROOT_PATH } from '@/lib/files/paths';
-import type { DirectoryLocation } from '@/lib/files/FileItem';
+import type { DirectoryLocation, FileItem, ItemReference } from '@/lib/files/FileItem';
 import { INTERNAL_VOLUME_ID } from '@/lib/volumes/StorageVolume';
 
 import type { StoredPane } from './storedFormats';
@@ -19,12 +19,12 @@ export interface PaneState extends StoredPane {
   paneId: PaneId;
   searchId: string | null;
   /** The item that a search hit or a new name points at. The list scrolls to it. */
-  highlightedKey: string | null;
+  highlightedItem: ItemReference | null;
   /** By location key. It is mutated while scrolling, so that scrolling renders nothing. */
   scrollPositions: Map<string, ScrollPosition>;
 }
 
-export const DEFAULT_LOCATION: DirectoryLocation = { volumeId: INTERNAL_VOLUME_ID, path: ROOT_PATH };
+const DEFAULT_LOCATION: DirectoryLocation = { volumeId: INTERNAL_VOLUME_ID, path: ROOT_PATH };
 
 const MAX_HISTORY_LENGTH = 50;
 /** A larger selection is not stored: it could exceed what AsyncStorage reads back. */
@@ -48,7 +48,7 @@ export function createPaneState(paneId: PaneId, storedPane: StoredPane | null): 
     ...(storedPane ?? DEFAULT_STORED_PANE),
     paneId,
     searchId: null,
-    highlightedKey: null,
+    highlightedItem: null,
     scrollPositions: new Map(),
   };
 }
@@ -66,9 +66,26 @@ export function toStoredPane({
   return { volumeId, path, sortKey, sortDir, viewMode, selection: storedSelection, history };
 }
 
+/** A reference without a `remoteId` stands for the latest version. */
+export function isItemHighlighted(highlightedItem: ItemReference | null, item: FileItem): boolean {
+  if (highlightedItem?.path !== item.path) return false;
+  return highlightedItem.remoteId === undefined
+    ? item.versionTag !== 'older'
+    : highlightedItem.remoteId === item.remoteId;
+}
+
+export type LocationMapper = (location: DirectoryLocation) => DirectoryLocation;
+
+export function mapPaneLocations(pane: PaneState, mapLocation: LocationMapper): PaneState {
+  const history = pane.history.map((locationKey) =>
+    getLocationKey(mapLocation(parseLocationKey(locationKey))),
+  );
+  return { ...pane, ...mapLocation(pane), history };
+}
+
 /** Moves to `location` and leaves the history as it is. */
 export function replaceLocation(pane: PaneState, { volumeId, path }: DirectoryLocation): PaneState {
-  return { ...pane, volumeId, path, selection: [], highlightedKey: null };
+  return { ...pane, volumeId, path, selection: [], highlightedItem: null };
 }
 
 export function pushLocation(pane: PaneState, location: DirectoryLocation): PaneState {

@@ -13,7 +13,7 @@ import type { VolumeStore } from './volumeStore';
 
 const LAST_OK_RESOLUTION_MS = 60_000;
 
-interface SaveOptions {
+export interface SaveOptions {
   /** The connection being edited, which keeps its stored secret when `secret` is empty. */
   connectionId: string | undefined;
   signal: AbortSignal;
@@ -21,7 +21,7 @@ interface SaveOptions {
 
 export interface ConnectionStore extends StoreApi<{ connections: Connection[] }> {
   findConnection(connectionId: string | undefined): Connection | undefined;
-  /** Tests the connection first. When the test rejects, nothing has been saved. */
+  /** Tests the connection first. When the test rejects, nothing has been saved. A changed root gets a new id. */
   saveConnection(fields: ConnectionFields, options: SaveOptions): Promise<Connection>;
   /** Also deletes its secret. */
   deleteConnection(connection: Connection): Promise<void>;
@@ -70,20 +70,21 @@ export async function loadConnectionStore(
   return {
     ...store,
     findConnection,
-    async saveConnection({ secret, ...fields }, { connectionId, signal }) {
-      const keepsSecret = connectionId !== undefined && secret === '';
-      const connection = {
-        ...(findConnection(connectionId) ?? createIdentity()),
-        ...fields,
-        lastOkAt: Date.now(),
-      };
-      const readSecret = async () => (keepsSecret ? secretStore.getSecret(connection.secretRef) : secret);
-      await platform.createRemoteProvider(connection, readSecret).test({ signal, isInteractive: true });
+    async saveConnection({ secret: typedSecret, ...fields }, { connectionId, signal }) {
+      const editedConnection = findConnection(connectionId);
+      const keepsSecret = editedConnection && typedSecret === '';
+      const secret = keepsSecret ? await secretStore.getSecret(editedConnection.secretRef) : typedSecret;
+      const identity =
+        editedConnection && hasSameRoot(editedConnection, fields) ? editedConnection : createIdentity();
+      const connection = { ...identity, ...fields, lastOkAt: Date.now() };
+      await platform
+        .createRemoteProvider(connection, async () => secret)
+        .test({ signal, isInteractive: true });
       signal.throwIfAborted();
 
       // The record goes first: a record without a secret asks for it again, but an orphaned secret stays forever.
       await saveStoredValue(keyValueStore, getConnectionFormat(connection.id), connection);
-      if (!keepsSecret) await secretStore.setSecret(connection.secretRef, secret);
+      if (secret !== null) await secretStore.setSecret(connection.secretRef, secret);
       mountConnection(connection);
       return connection;
     },
@@ -101,6 +102,11 @@ export async function loadConnectionStore(
       persistence.saveValue(getConnectionFormat(connection.id), updatedConnection);
     },
   };
+}
+
+/** With another root, the paths that jobs, favorites and the clipboard hold would address other files. */
+function hasSameRoot(connection: Connection, fields: Pick<Connection, 'container' | 'rootPath'>): boolean {
+  return connection.container === fields.container && connection.rootPath === fields.rootPath;
 }
 
 function createIdentity(): Pick<Connection, 'id' | 'secretRef' | 'createdAt'> {

@@ -1,15 +1,17 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { type DirectoryLocation, isSameLocation } from '@/lib/files/FileItem';
-import { pickLocation } from '@/lib/files/locations';
+import { getLocationKey, parseLocationKey, pickLocation } from '@/lib/files/locations';
 
 import type { Persistence } from './createPersistence';
+import type { LocationMapper } from './PaneState';
 import { FAVORITES_FORMAT } from './storedFormats';
 
 export interface FavoriteStore extends StoreApi<{ favorites: DirectoryLocation[] }> {
   isFavorite(location: DirectoryLocation): boolean;
   toggleFavorite(location: DirectoryLocation): void;
   removeVolumeFavorites(volumeId: string): void;
+  mapLocations(mapLocation: LocationMapper): void;
 }
 
 export async function loadFavoriteStore(persistence: Persistence): Promise<FavoriteStore> {
@@ -33,6 +35,10 @@ export async function loadFavoriteStore(persistence: Persistence): Promise<Favor
         .getState()
         .favorites.filter((favorite) => !isSameLocation(favorite, location));
       setFavorites(isFavorite(location) ? otherFavorites : [...otherFavorites, pickLocation(location)]);
+    },
+    mapLocations(mapLocation) {
+      const locationKeys = new Set(store.getState().favorites.map(mapLocation).map(getLocationKey));
+      setFavorites([...locationKeys].map(parseLocationKey));
     },
     removeVolumeFavorites(volumeId) {
       setFavorites(store.getState().favorites.filter((favorite) => favorite.volumeId !== volumeId));

@@ -1,15 +1,11 @@
-import { AccessibilityInfo } from 'react-native';
-
 import type { DevicePlatform } from '@/DevicePlatform';
-import { subscribeToEndedJobs } from '@/lib/jobs/jobStates';
-import type { TransferJob } from '@/lib/jobs/TransferJob';
-import { describeJobHeadline, describeJobStatus } from '@/lib/text/jobText';
 
 import { type AppServices, loadAppServices } from './AppServices';
-import { retryJob } from './commands/jobCommands';
 import { refreshVolumesAndPanes } from './commands/refreshPanes';
 import { closeUnusedArchives } from './reactions/closeUnusedArchives';
+import { followRenamedDirectories } from './reactions/followRenamedDirectories';
 import { keepPanesLoaded } from './reactions/keepPanesLoaded';
+import { presentJobResults } from './reactions/presentJobResults';
 import { synchronizeBackgroundService } from './reactions/synchronizeBackgroundService';
 
 const servicesByPlatform = new WeakMap<DevicePlatform, Promise<AppServices>>();
@@ -28,9 +24,10 @@ export function getRunningServices(platform: DevicePlatform): Promise<AppService
 async function startServices(platform: DevicePlatform): Promise<AppServices> {
   const services = await loadAppServices(platform);
   closeUnusedArchives(services);
+  followRenamedDirectories(services);
   keepPanesLoaded(services);
   synchronizeBackgroundService(services);
-  subscribeToEndedJobs(services.jobQueue, (job) => reportEndedJob(services, job));
+  presentJobResults(services);
   platform.subscribeToForeground(() => refreshVolumesAndPanes(services));
   recoverJobsAndPurgeTrash(services).catch(services.messages.showError);
   return services;
@@ -46,11 +43,4 @@ async function recoverJobsAndPurgeTrash({
   await jobQueue.recoverInterruptedJobs();
   for (const { id } of localVolumes.getState().localVolumes) await trash.synchronize(id);
   await trash.purgeExpired(settings.getState().trashRetentionDays);
-}
-
-function reportEndedJob(services: AppServices, job: TransferJob): void {
-  AccessibilityInfo.announceForAccessibility(
-    `${describeJobHeadline(job, services.volumes.getLabel)}. ${describeJobStatus(job)}`,
-  );
-  if (job.error === 'passwordRequired' && !services.overlays.getState().isOpen) retryJob(services, job);
 }

@@ -2,6 +2,8 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { describeErrorCode, type ErrorCode, getErrorCode } from '@/lib/errors/describeError';
 
+const MESSAGE_DURATION_MS = 5000;
+
 export interface Message {
   id: number;
   text: string;
@@ -18,10 +20,17 @@ export interface MessageStore extends StoreApi<{ message: Message | null }> {
 export function createMessageStore(): MessageStore {
   const store = createStore<{ message: Message | null }>(() => ({ message: null }));
   let messageCount = 0;
+  let dismissTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function dismissMessage(): void {
+    store.setState({ message: null });
+  }
 
   function showMessage(text: string): void {
     messageCount += 1;
     store.setState({ message: { id: messageCount, text } });
+    clearTimeout(dismissTimer);
+    dismissTimer = setTimeout(dismissMessage, MESSAGE_DURATION_MS);
   }
 
   function showErrorCode(errorCode: ErrorCode): void {
@@ -34,6 +43,6 @@ export function createMessageStore(): MessageStore {
     showMessage,
     showErrorCode,
     showError: (error) => showErrorCode(getErrorCode(error)),
-    dismissMessage: () => store.setState({ message: null }),
+    dismissMessage,
   };
 }

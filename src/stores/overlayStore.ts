@@ -15,7 +15,6 @@ export interface OverlayProps {
   transfer: {
     selection: ItemSelection;
     destination: DirectoryLocation;
-    /** The last one is the default. */
     operations: TransferRequest['op'][];
     onStarted(): void;
   };
@@ -57,6 +56,8 @@ interface OverlayState {
 export interface OverlayStore extends StoreApi<OverlayState> {
   openOverlay(overlay: Overlay): void;
   closeOverlay(): void;
+  /** Closes the overlay and runs its action. The second press of a double tap finds it closed, and does nothing. */
+  confirmOverlay(runAction: () => void): void;
   discardClosedOverlay(): void;
 }
 
@@ -68,6 +69,11 @@ export function createOverlayStore(): OverlayStore {
     openOverlay: (overlay) =>
       store.setState(({ overlayKey }) => ({ overlay, isOpen: true, overlayKey: overlayKey + 1 })),
     closeOverlay: () => store.setState({ isOpen: false }),
+    confirmOverlay(runAction) {
+      if (!store.getState().isOpen) return;
+      store.setState({ isOpen: false });
+      runAction();
+    },
     discardClosedOverlay() {
       if (!store.getState().isOpen) store.setState({ overlay: null });
     },

@@ -1,12 +1,15 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { type DirectoryLocation, getItemKey, type ItemReference } from '@/lib/files/FileItem';
+import type { DirectoryLocation, ItemReference } from '@/lib/files/FileItem';
 import { getParentLocation } from '@/lib/files/locations';
 import type { SortOrder } from '@/lib/files/sortItems';
 
 import type { Persistence } from './createPersistence';
 import {
   createPaneState,
+  getOtherPaneId,
+  type LocationMapper,
+  mapPaneLocations,
   PANE_IDS,
   type PaneId,
   type PaneState,
@@ -23,7 +26,7 @@ export interface PanesState {
   activePaneId: PaneId;
 }
 
-type PaneChanges = Partial<Pick<PaneState, 'viewMode' | 'selection' | 'searchId' | 'highlightedKey'>>;
+type PaneChanges = Partial<Pick<PaneState, 'viewMode' | 'selection' | 'searchId' | 'highlightedItem'>>;
 
 export interface PaneStore extends StoreApi<PanesState> {
   getPane(paneId: PaneId): PaneState;
@@ -42,7 +45,9 @@ export interface PaneStore extends StoreApi<PanesState> {
   navigateBack(paneId: PaneId): boolean;
   toggleSelection(paneId: PaneId, itemKey: string): void;
   clearActiveSelection(): void;
+  /** The active pane stays active in its new position. */
   swapPanes(): void;
+  mapLocations(mapLocation: LocationMapper): void;
   leaveVolume(volumeId: string): void;
 }
 
@@ -94,7 +99,7 @@ export async function loadPaneStore(persistence: Persistence): Promise<PaneStore
     revealItem(paneId, item) {
       setPane({
         ...pushLocation(getPane(paneId), getParentLocation(item)),
-        highlightedKey: getItemKey(item),
+        highlightedItem: item,
       });
       activatePane(paneId);
     },
@@ -116,9 +121,13 @@ export async function loadPaneStore(persistence: Persistence): Promise<PaneStore
     },
     clearActiveSelection: () => updatePane(store.getState().activePaneId, { selection: [] }),
     swapPanes() {
-      store.setState(({ panes }) => ({
+      store.setState(({ panes, activePaneId }) => ({
         panes: { A: { ...panes.B, paneId: 'A' }, B: { ...panes.A, paneId: 'B' } },
+        activePaneId: getOtherPaneId(activePaneId),
       }));
+    },
+    mapLocations(mapLocation) {
+      for (const paneId of PANE_IDS) setPane(mapPaneLocations(getPane(paneId), mapLocation));
     },
     leaveVolume(volumeId) {
       for (const paneId of PANE_IDS) setPane(removeVolumeLocations(getPane(paneId), volumeId));

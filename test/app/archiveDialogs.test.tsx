@@ -37,6 +37,16 @@ describe('the Zip dialog', () => {
     expect(screen.getByLabelText('Archive name')).toHaveDisplayValue('Photos.zip');
   });
 
+  it('validates the name with its extension', async () => {
+    await renderWithZip();
+    await selectRows('A', 'docs.zip');
+    await pressButton('Zip');
+
+    await fillField('Archive name', 'docs');
+
+    expect(screen.getByText('That name is already taken')).toBeOnTheScreen();
+  });
+
   it('creates the zip in the chosen pane', async () => {
     await openZipDialog();
 
@@ -55,6 +65,14 @@ describe('the Extract dialog', () => {
     await pressRows('A', 'docs.zip');
 
     expect(screen.getByLabelText('Into a new folder')).toHaveDisplayValue('docs');
+  });
+
+  it('highlights the new directory', async () => {
+    await renderWithZip();
+
+    await extractArchive('docs.zip');
+
+    expect(await screen.findByLabelText(/^docs, .*highlighted$/)).toBeOnTheScreen();
   });
 
   it('asks for a missing password', async () => {

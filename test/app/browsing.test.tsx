@@ -66,6 +66,16 @@ describe('navigation', () => {
     expect(getRow('B', 'a.txt')).toBeSelected();
   });
 
+  it('keeps the toolbar on the same selection through a swap', async () => {
+    await renderApp({ internal: FILES });
+    await selectRows('B', 'a.txt');
+    await selectRows('A', 'b.txt', 'c.txt');
+
+    await pressMenuItem('Swap panes');
+
+    expect(screen.getByRole('heading', { name: '2 selected' })).toBeOnTheScreen();
+  });
+
   it.each([
     [599, 'column'],
     [600, 'row'],

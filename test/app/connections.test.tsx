@@ -14,6 +14,7 @@ import {
   pressButton,
   pressElement,
   queryDrawerButton,
+  selectRows,
   submitBucketConnection,
 } from './support/userActions';
 
@@ -43,6 +44,20 @@ describe('adding a connection', () => {
     const { storedValues } = await addBucket();
 
     expect([...storedValues.values()].join()).not.toContain(CLOUD_LOGIN.secret);
+  });
+
+  it('forgets the paths of the old root when the root is edited', async () => {
+    await addBucket();
+    await selectRows('A', 'a.txt');
+    await pressButton('Cut');
+    await openDrawer('A');
+    await pressElement(queryDrawerButton('Photo archive'), 'longPress');
+    await pressButton('Edit');
+
+    await fillField('Root path', '/2027');
+    await pressButton('Test and save');
+
+    expect(await screen.findByRole('button', { name: 'Paste' })).toBeDisabled();
   });
 
   it('shows a message at an empty required field', async () => {

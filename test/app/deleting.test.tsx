@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { writeFileTree } from '../../dev/volumes/fileTrees';
 import { readTextTree } from '../support/volumes';
@@ -33,6 +33,18 @@ describe('deleting', () => {
     await pressButton('Undo');
 
     expect(getRowNames('A')).toEqual(['a.txt', 'b.txt']);
+  });
+
+  it('starts one job on a double tap', async () => {
+    await renderApp({ internal: FILES });
+    await selectRows('A', 'a.txt');
+    await pressButton('Delete');
+    const button = screen.getByRole('button', { name: 'Move to trash' });
+
+    await act(() => [1, 2].forEach(() => button.props.onClick()));
+    await pressControl('tab', 'Jobs');
+
+    expect(screen.getAllByText(/a\.txt$/)).toHaveLength(1);
   });
 
   it('does not ask on local storage when confirmation is off', async () => {

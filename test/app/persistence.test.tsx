@@ -134,6 +134,18 @@ describe('favorites', () => {
     expect(screen.getByText('Moved or deleted', INCLUDE_HIDDEN)).toBeOnTheScreen();
   });
 
+  it('follows a directory that Bifold renames', async () => {
+    await addFavorite();
+    await selectRows('B', 'Docs');
+    await pressButton('Rename');
+    await fillField('Name', 'Papers');
+    await pressButton('Rename');
+
+    await openLocation('B', 'Old');
+
+    expect(screen.getAllByRole('button', { name: 'Go to Papers' })).toHaveLength(2);
+  });
+
   it('removes a favorite from the drawer', async () => {
     await addFavorite();
 

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { advanceTime, changeDeviceState, renderApp } from './support/renderApp';
-import { activatePane, openLocation, pressButton, pressControl, searchFor } from './support/userActions';
+import {
+  activatePane,
+  openLocation,
+  pressButton,
+  pressControl,
+  pressRows,
+  searchFor,
+} from './support/userActions';
 
 const FILES = { '/Report.txt': '', '/Work/report.pdf': '', '/.report': '' };
 
@@ -30,6 +37,27 @@ describe('the search screen', () => {
     await pressButton('Search');
 
     expect(getHitLabels()).toEqual(['Report.txt, in This folder', 'report.pdf, in Work']);
+  });
+
+  it('keeps its root when it is refined after a jump', async () => {
+    await renderApp({ internal: FILES });
+    await searchFor('report');
+    await pressButton('report.pdf, in Work');
+
+    await searchFor('report.t');
+
+    expect(getHitLabels()).toEqual(['Report.txt, in This folder']);
+  });
+
+  it('covers the current directory after the user has opened another one', async () => {
+    await renderApp({ internal: FILES });
+    await searchFor('report');
+    await pressButton('Back');
+    await pressRows('A', 'Work');
+
+    await searchFor('repo');
+
+    expect(getHitLabels()).toEqual(['report.pdf, in This folder']);
   });
 
   it('keeps a separate search for each pane', async () => {

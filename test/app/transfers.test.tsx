@@ -1,28 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
-
-import * as paneSelectors from '@/stores/paneSelectors';
 
 import { readTextTree } from '../support/volumes';
 import { dragRow } from './support/dragRow';
-import { advanceTime, changeDeviceState, flushPendingWork, renderApp, restartApp } from './support/renderApp';
+import { flushPendingWork, renderApp } from './support/renderApp';
 import {
-  copyToOtherPane,
-  fillField,
   getRow,
   getRowNames,
-  openLocation,
   pasteInOtherPane,
   pressButton,
   pressControl,
   pressRows,
   selectRows,
 } from './support/userActions';
-
-jest.mock('@/stores/paneSelectors', () => {
-  const selectors = jest.requireActual('@/stores/paneSelectors');
-  return { ...selectors, getVisibleItems: jest.fn(selectors.getVisibleItems) };
-});
 
 const INTO_ITSELF_MESSAGE = /^A folder can’t be copied or moved into itself/;
 
@@ -61,6 +50,14 @@ describe('the clipboard', () => {
     await pressButton('Move');
 
     expect(screen.getByRole('button', { name: 'Paste' })).toBeDisabled();
+  });
+
+  it('says so when a cut item is pasted in its own directory', async () => {
+    await renderApp({ internal: { '/a.txt': '' } });
+
+    await pasteInOtherPane('a.txt', 'Cut');
+
+    expect(screen.getByText(/^Already in this folder/)).toBeOnTheScreen();
   });
 
   it('refuses to paste a directory into itself', async () => {
@@ -142,146 +139,5 @@ describe('dragging', () => {
     await flushPendingWork();
 
     expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
-  });
-});
-
-describe('a running job', () => {
-  const FILES = Object.fromEntries(
-    Array.from({ length: 12 }, (_, index) => [`/Trip/${index}.txt`, `file ${index}`]),
-  );
-
-  async function startSlowCopy() {
-    const device = await renderApp({ internal: FILES });
-    await openLocation('B', 'Home NAS');
-    await changeDeviceState(device, { remoteLatencyMs: 1000 });
-    await copyToOtherPane('Trip');
-    await advanceTime(4000);
-    return device;
-  }
-
-  async function finishJob(device) {
-    await changeDeviceState(device, { remoteLatencyMs: 0 });
-    await advanceTime(2000);
-  }
-
-  it('re-renders no pane while its progress changes', async () => {
-    const device = await startSlowCopy();
-    const initialProgress = device.notification.getState().progress;
-    jest.mocked(paneSelectors.getVisibleItems).mockClear();
-
-    await advanceTime(6000);
-
-    expect(device.notification.getState().progress).toBeGreaterThan(initialProgress);
-    expect(paneSelectors.getVisibleItems).not.toHaveBeenCalled();
-  });
-
-  it('names itself in the notification', async () => {
-    const device = await startSlowCopy();
-
-    expect(device.notification.getState().title).toBe('Copying Trip to Home NAS');
-  });
-
-  it('stops the foreground service when it ends', async () => {
-    const device = await startSlowCopy();
-
-    await finishJob(device);
-
-    expect(device.notification.getState()).toBeNull();
-  });
-
-  it('announces its result', async () => {
-    await finishJob(await startSlowCopy());
-
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      'Copied Trip to Home NAS. 12 files · 74 B',
-    );
-  });
-
-  it('leaves no file behind when cancelled before the first one is verified', async () => {
-    const device = await startSlowCopy();
-
-    await pressButton('Cancel');
-    await finishJob(device);
-
-    expect(Object.values(await readTextTree(device.volumes.share)).filter((text) => text !== null)).toEqual(
-      [],
-    );
-  });
-
-  it('completes after Pause and Resume', async () => {
-    const device = await startSlowCopy();
-    await pressControl('tab', 'Jobs');
-    await pressButton('Pause');
-    await finishJob(device);
-
-    await pressButton('Resume');
-
-    expect(await readTextTree(device.volumes.share)).toEqual(FILES);
-  });
-
-  it('completes on Resume after the process was killed', async () => {
-    const device = await startSlowCopy();
-    await restartApp(device);
-    await finishJob(device);
-
-    await pressButton('Resume');
-
-    expect(await readTextTree(device.volumes.share)).toEqual(FILES);
-  });
-});
-
-describe('names', () => {
-  it.each(['Internal storage', 'SD card', 'Home NAS', 'Work bucket'])(
-    'creates a directory on %s',
-    async (volumeLabel) => {
-      const tree = { '/a.txt': '' };
-      await renderApp({
-        internal: tree,
-        sdCard: tree,
-        share: tree,
-        bucket: tree,
-        deviceState: { sdCard: 'writable' },
-      });
-      await openLocation('A', volumeLabel);
-      await pressButton('New folder');
-
-      await fillField('Name', ' Trip 2027 ');
-      await pressButton('Create');
-
-      expect(getRowNames('A')).toEqual(['Trip 2027', 'a.txt']);
-    },
-  );
-
-  it('shows the error at the field and keeps the dialog open', async () => {
-    await renderWithTarget();
-    await selectRows('A', 'b.txt');
-    await pressButton('Rename');
-
-    await fillField('Name', 'A.TXT');
-    await pressButton('Rename');
-
-    expect(screen.getByText('That name is already taken')).toBeOnTheScreen();
-  });
-
-  it('renames a file by case only', async () => {
-    await renderApp({ internal: { '/a.MP4': 'video' } });
-    await selectRows('A', 'a.MP4');
-    await pressButton('Rename');
-
-    await fillField('Name', 'a.mp4');
-    await pressButton('Rename');
-
-    expect(getRowNames('A')).toEqual(['a.mp4']);
-  });
-
-  it('blocks a batch rename whose names collide', async () => {
-    await renderWithTarget();
-    await selectRows('A', 'a.txt', 'b.txt');
-    await pressButton('Rename');
-
-    await fillField('Find', 'a');
-    await fillField('Replace with', 'b');
-
-    expect(screen.getByRole('button', { name: 'Fix 1 name first' })).toBeDisabled();
   });
 });

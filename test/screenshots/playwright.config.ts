@@ -11,8 +11,11 @@ const VIEWPORTS = [
 ];
 
 export default defineConfig(baseConfig, {
-  projects: VIEWPORTS.map((viewport) => ({
-    name: `${viewport.width}x${viewport.height}`,
-    use: { viewport, deviceScaleFactor: 2 },
-  })),
+  projects: [
+    ...VIEWPORTS.map((viewport) => ({
+      name: `${viewport.width}x${viewport.height}`,
+      use: { viewport, deviceScaleFactor: 2 },
+    })),
+    { name: 'large-text', metadata: { fontScale: 2 }, use: { viewport: { width: 384, height: 854 } } },
+  ],
 });

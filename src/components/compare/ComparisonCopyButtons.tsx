@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { PillButton } from '@/components/ui/PillButton';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useActivePaneId } from '@/hooks/usePane';
 import { useServices } from '@/hooks/useServices';
 import { type Comparison, getOtherSide } from '@/lib/compare/Comparison';
@@ -21,6 +22,7 @@ interface ComparisonCopyButtonsProps {
 export function ComparisonCopyButtons({ comparison, selection }: ComparisonCopyButtonsProps): ReactElement {
   const { overlays } = useServices();
   const sideNames = useSideNames();
+  const isShortWindow = useIsShortWindow();
   const activePaneId = useActivePaneId();
   const { onlyInA, onlyInB, different } = comparison.entries;
   const selectedEntries = [...onlyInA, ...different, ...onlyInB].filter(selection.isSelected);
@@ -33,7 +35,7 @@ export function ComparisonCopyButtons({ comparison, selection }: ComparisonCopyB
 
   return (
     <View style={styles.footer}>
-      <AppText variant="note" style={styles.note}>
+      <AppText variant="note" style={isShortWindow ? styles.inlineNote : styles.note}>
         Nothing is deleted on either side.
       </AppText>
       {directions.map(({ sourceSide, entries }, index) => (
@@ -59,7 +61,8 @@ export function ComparisonCopyButtons({ comparison, selection }: ComparisonCopyB
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: 20, paddingVertical: 12 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: 20, paddingBottom: 12 },
   note: { width: '100%', textAlign: 'center' },
-  button: { flexGrow: 1, flexBasis: 260 },
+  inlineNote: { alignSelf: 'center' },
+  button: { flexGrow: 1, flexBasis: 180 },
 });

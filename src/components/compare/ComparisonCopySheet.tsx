@@ -24,24 +24,19 @@ export function ComparisonCopySheet({
   const differentCount = entries.filter((entry) => entry.status === 'different').length;
 
   function startCopy(conflictPolicy: ConflictPolicy): void {
-    for (const request of createCopyRequests(comparison, { entries, sourceSide, conflictPolicy }))
-      jobQueue.enqueue(request);
-    overlays.closeOverlay();
-    onStarted();
+    const requests = createCopyRequests(comparison, { entries, sourceSide, conflictPolicy });
+    overlays.confirmOverlay(() => {
+      for (const request of requests) jobQueue.enqueue(request);
+      onStarted();
+    });
   }
 
   return (
     <BottomSheet
       label={`Copy ${formatCount(items.length, 'item')}?`}
+      dismissLabel="Cancel"
       footer={
         <>
-          <PillButton
-            variant="text"
-            label="Cancel"
-            isLarge
-            onPress={overlays.closeOverlay}
-            style={styles.cancelButton}
-          />
           {differentCount > 0 && (
             <PillButton variant="tonal" label="Replace" isLarge onPress={() => startCopy('overwrite')} />
           )}
@@ -74,5 +69,4 @@ export function ComparisonCopySheet({
 const styles = StyleSheet.create({
   content: { gap: 12, paddingHorizontal: 16 },
   note: { paddingHorizontal: 4 },
-  cancelButton: { marginRight: 'auto' },
 });

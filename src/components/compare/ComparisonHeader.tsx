@@ -7,6 +7,7 @@ import { LinearProgress } from '@/components/ui/LinearProgress';
 import { PillButton } from '@/components/ui/PillButton';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Tile } from '@/components/ui/Tile';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useServices } from '@/hooks/useServices';
 import { type Comparison, type ComparisonBasis, SIDES } from '@/lib/compare/Comparison';
 import { BASIS_TEXT, describeComparisonStatus } from '@/lib/text/comparisonText';
@@ -27,11 +28,12 @@ export function ComparisonHeader({
 }: ComparisonHeaderProps): ReactElement {
   const { findVolume, getLabel } = useServices().volumes;
   const { basis, roots, state } = comparison;
+  const isShortWindow = useIsShortWindow();
   const status = describeComparisonStatus(comparison);
 
   return (
     <View>
-      <View style={styles.tiles}>
+      <View style={[styles.tiles, isShortWindow && styles.hidden]}>
         {SIDES.map((side) => (
           <Tile
             key={side}
@@ -69,6 +71,7 @@ export function ComparisonHeader({
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: 8, padding: 8 },
+  hidden: { display: 'none' },
   tile: { flex: 1, paddingRight: 4 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 16, paddingHorizontal: 16, paddingVertical: 4 },
   statusText: { flex: 1, gap: 8 },

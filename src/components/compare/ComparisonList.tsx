@@ -8,13 +8,19 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { PillButton } from '@/components/ui/PillButton';
 import { type Section, SectionedList } from '@/components/ui/SectionedList';
-import { type Comparison, type ComparisonEntry, SIDES } from '@/lib/compare/Comparison';
+import { type Comparison, type ComparisonEntry, type EntryStatus, SIDES } from '@/lib/compare/Comparison';
 import { canCopyEntry } from '@/lib/compare/createCopyRequests';
 import { describeEntry } from '@/lib/text/comparisonText';
 import { formatInteger } from '@/lib/text/quantities';
 
 import type { EntrySelection } from './useEntrySelection';
 import { useSideNames } from './useSideNames';
+
+const FILTERS: { label: string; statuses: EntryStatus[] }[] = [
+  { label: 'Missing', statuses: ['onlyInA', 'onlyInB'] },
+  { label: 'Different', statuses: ['different'] },
+  { label: 'Same', statuses: ['same'] },
+];
 
 interface ComparisonListProps {
   comparison: Comparison;
@@ -28,19 +34,13 @@ export function ComparisonList({
   header,
 }: ComparisonListProps): ReactElement {
   const sideNames = useSideNames();
-  const [showsMissing, setShowsMissing] = useState(true);
-  const [showsDifferent, setShowsDifferent] = useState(true);
-  const [showsSame, setShowsSame] = useState(false);
-  const missingCount = entries.onlyInA.length + entries.onlyInB.length;
+  const countEntries = (statuses: EntryStatus[]) =>
+    statuses.reduce((count, status) => count + entries[status].length, 0);
   const isMatch =
-    state === 'done' && !error && missingCount + entries.different.length + entries.unreadable.length === 0;
+    state === 'done' && !error && countEntries(['onlyInA', 'onlyInB', 'different', 'unreadable']) === 0;
 
-  function createSection(
-    title: string,
-    items: ComparisonEntry[],
-    isShown: boolean,
-  ): Section<ComparisonEntry> {
-    if (!isShown) return { title, items: [] };
+  function createSection(title: string, status: EntryStatus): Section<ComparisonEntry> {
+    const items = selection.isStatusShown(status) ? entries[status] : [];
     const copyableEntries = items.filter(isCopyable);
     if (copyableEntries.length < 2) return { title, items };
 
@@ -77,32 +77,25 @@ export function ComparisonList({
   return (
     <SectionedList
       sections={[
-        createSection('Couldn’t be read', entries.unreadable, true),
-        createSection(`Only in ${sideNames.A}`, entries.onlyInA, showsMissing),
-        createSection('Different', entries.different, showsDifferent),
-        createSection(`Only in ${sideNames.B}`, entries.onlyInB, showsMissing),
-        createSection('Same', entries.same, showsSame),
+        createSection('Couldn’t be read', 'unreadable'),
+        createSection(`Only in ${sideNames.A}`, 'onlyInA'),
+        createSection('Different', 'different'),
+        createSection(`Only in ${sideNames.B}`, 'onlyInB'),
+        createSection('Same', 'same'),
       ]}
       renderItem={renderEntry}
       header={
         <>
           {header}
           <View style={styles.chips}>
-            <FilterChip
-              label={`Missing ${formatInteger(missingCount)}`}
-              isChecked={showsMissing}
-              onChange={setShowsMissing}
-            />
-            <FilterChip
-              label={`Different ${formatInteger(entries.different.length)}`}
-              isChecked={showsDifferent}
-              onChange={setShowsDifferent}
-            />
-            <FilterChip
-              label={`Same ${formatInteger(entries.same.length)}`}
-              isChecked={showsSame}
-              onChange={setShowsSame}
-            />
+            {FILTERS.map(({ label, statuses }) => (
+              <FilterChip
+                key={label}
+                label={`${label} ${formatInteger(countEntries(statuses))}`}
+                isChecked={statuses.every(selection.isStatusShown)}
+                onChange={(isShown) => selection.setStatusesShown(statuses, isShown)}
+              />
+            ))}
           </View>
           {isMatch && (
             <View style={styles.notice}>

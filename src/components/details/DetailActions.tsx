@@ -13,14 +13,14 @@ import type { ItemSelection } from '@/stores/ItemSelection';
 
 export function DetailActions({ selection }: { selection: ItemSelection }): ReactElement {
   const services = useServices();
+  const { confirmOverlay } = services.overlays;
   const colors = useColors();
   const [item] = selection.items;
   const isReadOnly = !useVolume(item.volumeId)?.writable;
   const isOneFile = selection.items.length === 1 && !item.isDir;
 
   function sendToOtherApp(sendFile: typeof openFile): void {
-    services.overlays.closeOverlay();
-    sendFile(services, item).catch(services.messages.showError);
+    confirmOverlay(() => sendFile(services, item).catch(services.messages.showError));
   }
 
   const actions: Action[] = [
@@ -41,7 +41,7 @@ export function DetailActions({ selection }: { selection: ItemSelection }): Reac
       label: 'Delete',
       icon: 'trash-can-outline',
       isDisabled: isReadOnly,
-      onPress: () => requestDelete(services, selection),
+      onPress: () => confirmOverlay(() => requestDelete(services, selection)),
     },
   ];
 

@@ -47,7 +47,7 @@ export function DetailsSheet({ selection }: OverlayProps['details']): ReactEleme
     >
       <ScrollView contentContainerStyle={styles.content}>
         <DetailActions selection={selection} />
-        <Group footnote={measurement && describeGaps(measurement)}>
+        <Group footnote={measurement && describeIncompleteCount(measurement)}>
           {measurement && <ValueRow label="Size" value={describeSize(measurement)} />}
           {measurement && items.some((item) => item.isDir) && (
             <ValueRow
@@ -74,7 +74,7 @@ function describeSize({ state, byteCount }: Measurement): string {
 }
 
 /** Why the totals can be too low. */
-function describeGaps({ error, unreadableDirectoryCount }: Measurement): string | undefined {
+function describeIncompleteCount({ error, unreadableDirectoryCount }: Measurement): string | undefined {
   if (error) return `The count is incomplete. ${describeErrorCode(error).title}.`;
   return unreadableDirectoryCount > 0
     ? `${formatCount(unreadableDirectoryCount, 'folder')} couldn’t be read.`

@@ -15,15 +15,16 @@ export function ConfirmationDialog({
 }: OverlayProps['confirmation']): ReactElement {
   const { overlays } = useServices();
 
-  function handleConfirm(): void {
-    overlays.closeOverlay();
-    onConfirm();
-  }
-
   return (
     <AppDialog
       title={title}
-      buttons={<PillButton variant="destructive" label={confirmLabel} onPress={handleConfirm} />}
+      buttons={
+        <PillButton
+          variant="destructive"
+          label={confirmLabel}
+          onPress={() => overlays.confirmOverlay(onConfirm)}
+        />
+      }
     >
       <AppText variant="body">{message}</AppText>
     </AppDialog>

@@ -14,6 +14,8 @@ interface NameFieldProps<Values extends FieldValues> extends TextFieldProps<Valu
   ownPath?: string;
   /** How many leading characters start selected, so that typing replaces them. */
   selectedLength?: number;
+  /** Turns the trimmed text into the name that will be used. */
+  completeName?(text: string): string;
 }
 
 /** A field for the name of a file or directory. It validates the trimmed text. */
@@ -21,6 +23,7 @@ export function NameField<Values extends FieldValues>({
   directory,
   ownPath,
   selectedLength,
+  completeName = (text) => text,
   ...fieldProps
 }: NameFieldProps<Values>): ReactElement {
   const { listings, volumes } = useServices();
@@ -30,7 +33,7 @@ export function NameField<Values extends FieldValues>({
     const volume = volumes.findVolume(directory.volumeId);
     if (!volume?.writable) return describeErrorCode(volume ? 'readOnly' : 'volumeUnavailable').title;
     const otherItems = listings.getItems(directory).filter((item) => item.path !== ownPath);
-    return findNewNameError(text.trim(), {
+    return findNewNameError(completeName(text.trim()), {
       directoryPath: directory.path,
       rules: volume.provider.traits,
       otherItems,

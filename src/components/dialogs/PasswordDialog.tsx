@@ -13,10 +13,7 @@ export function PasswordDialog({ archive, wasRejected, onSubmit }: OverlayProps[
   const { overlays } = useServices();
   const { control, formState, handleSubmit } = useForm({ defaultValues: { password: '' } });
 
-  const submitForm = handleSubmit(({ password }) => {
-    overlays.closeOverlay();
-    onSubmit(password);
-  });
+  const submitForm = handleSubmit(({ password }) => overlays.confirmOverlay(() => onSubmit(password)));
 
   return (
     <AppDialog

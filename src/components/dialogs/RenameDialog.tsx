@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { AppDialog } from '@/components/ui/AppDialog';
@@ -6,19 +6,21 @@ import { PillButton } from '@/components/ui/PillButton';
 import { useServices } from '@/hooks/useServices';
 import { getParentLocation } from '@/lib/files/locations';
 import { splitExtension } from '@/lib/files/names';
-import { joinPath } from '@/lib/files/paths';
+import type { RenameRequest } from '@/lib/jobs/JobRequest';
+import { highlightNewName } from '@/stores/commands/highlightNewName';
 import { startSelectionJob } from '@/stores/commands/jobCommands';
+import { addVersionRenames } from '@/stores/ItemSelection';
 import type { OverlayProps } from '@/stores/overlayStore';
 
+import { AllVersionsCheckbox } from './AllVersionsCheckbox';
 import { NameField } from './NameField';
-import { useExposedVersions } from './useExposedVersions';
 
 export function RenameDialog({ selection }: OverlayProps['rename']): ReactElement {
   const services = useServices();
   const { overlays, panes } = services;
   const [item] = selection.items;
   const directory = getParentLocation(item);
-  const { chosenItems, checkbox } = useExposedVersions(selection, 'Rename');
+  const [includesAllVersions, setIncludesAllVersions] = useState(false);
   const { control, formState, handleSubmit } = useForm({
     mode: 'onChange',
     defaultValues: { name: item.name },
@@ -27,11 +29,9 @@ export function RenameDialog({ selection }: OverlayProps['rename']): ReactElemen
   const submitForm = handleSubmit(({ name }) => {
     const newName = name.trim();
     if (newName === item.name) return overlays.closeOverlay();
-    startSelectionJob(services, {
-      op: 'rename',
-      renames: chosenItems.map((chosenItem) => ({ item: chosenItem, newName })),
-    });
-    panes.updatePane(panes.getState().activePaneId, { highlightedKey: joinPath(directory.path, newName) });
+    const request: RenameRequest = { op: 'rename', renames: [{ item, newName }] };
+    startSelectionJob(services, includesAllVersions ? addVersionRenames(request, selection) : request);
+    highlightNewName(services, panes.getState().activePaneId, newName);
   });
 
   return (
@@ -50,7 +50,12 @@ export function RenameDialog({ selection }: OverlayProps['rename']): ReactElemen
         autoFocus
         onSubmitEditing={() => submitForm()}
       />
-      {checkbox}
+      <AllVersionsCheckbox
+        selection={selection}
+        verb="Rename"
+        isChecked={includesAllVersions}
+        onChange={setIncludesAllVersions}
+      />
     </AppDialog>
   );
 }

@@ -5,6 +5,7 @@ import { AppDialog } from '@/components/ui/AppDialog';
 import { PillButton } from '@/components/ui/PillButton';
 import { TextField } from '@/components/ui/TextField';
 import { useServices } from '@/hooks/useServices';
+import { parseWholeNumber } from '@/lib/text/parseWholeNumber';
 import { MAX_RETENTION_DAYS, MIN_RETENTION_DAYS } from '@/stores/storedFormats';
 
 export function RetentionDialog(): ReactElement {
@@ -40,8 +41,7 @@ export function RetentionDialog(): ReactElement {
 }
 
 function findDayCountError(text: string): string | null {
-  const dayCount = Number(text);
-  const isValid =
-    /^\s*\d+\s*$/.test(text) && dayCount >= MIN_RETENTION_DAYS && dayCount <= MAX_RETENTION_DAYS;
+  const dayCount = parseWholeNumber(text);
+  const isValid = dayCount !== null && dayCount >= MIN_RETENTION_DAYS && dayCount <= MAX_RETENTION_DAYS;
   return isValid ? null : `Enter a whole number from ${MIN_RETENTION_DAYS} to ${MAX_RETENTION_DAYS}`;
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { DirectoryIcon } from '@/components/files/DirectoryIcon';
 import { ItemIcon } from '@/components/files/ItemIcon';
+import { VersionTag } from '@/components/files/VersionTag';
 import { Group } from '@/components/ui/Group';
 import { ListRow } from '@/components/ui/ListRow';
 import { useServices } from '@/hooks/useServices';
@@ -27,6 +28,7 @@ export function TransferRoute({ items, destination }: TransferRouteProps): React
         <ListRow
           accessible
           leading={<ItemIcon item={firstItem} />}
+          trailing={items.length === 1 && <VersionTag item={firstItem} />}
           title={summarizeNames(items)}
           isTitleTruncated
           subtitle={joinDetails(

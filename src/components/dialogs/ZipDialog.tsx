@@ -8,6 +8,7 @@ import { RadioRow } from '@/components/ui/RadioRow';
 import { usePaneLocation } from '@/hooks/usePane';
 import { usePaneNames } from '@/hooks/usePaneNames';
 import { useServices } from '@/hooks/useServices';
+import { completeZipName, ZIP_EXTENSION } from '@/lib/files/completeZipName';
 import { formatLocationPath } from '@/lib/text/locationText';
 import { startSelectionJob } from '@/stores/commands/jobCommands';
 import { getDefaultOutputPaneId, suggestOutputName } from '@/stores/commands/outputDefaults';
@@ -15,8 +16,6 @@ import type { OverlayProps } from '@/stores/overlayStore';
 import { PANE_IDS, type PaneId } from '@/stores/PaneState';
 
 import { NameField } from './NameField';
-
-const ZIP_EXTENSION = '.zip';
 
 export function ZipDialog({ selection: { items } }: OverlayProps['zip']): ReactElement {
   const services = useServices();
@@ -32,10 +31,7 @@ export function ZipDialog({ selection: { items } }: OverlayProps['zip']): ReactE
   });
 
   const submitForm = handleSubmit(({ name }) => {
-    const typedName = name.trim();
-    const archiveName = typedName.toLowerCase().endsWith(ZIP_EXTENSION)
-      ? typedName
-      : typedName + ZIP_EXTENSION;
+    const archiveName = completeZipName(name.trim());
     startSelectionJob(services, { op: 'zip', sources: items, destination, archiveName });
   });
 
@@ -54,6 +50,7 @@ export function ZipDialog({ selection: { items } }: OverlayProps['zip']): ReactE
         control={control}
         name="name"
         label="Archive name"
+        completeName={completeZipName}
         directory={destination}
         onSubmitEditing={() => submitForm()}
       />

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { useColors } from '@/hooks/useColors';
 import { useServices } from '@/hooks/useServices';
-import { findTransferRefusal } from '@/stores/commands/transferCommands';
+import { findTransferError } from '@/stores/commands/transferCommands';
 import { isSameTarget } from '@/stores/dragStore';
 import type { PaneId } from '@/stores/PaneState';
 
@@ -29,7 +29,7 @@ export function DropHighlight({
   );
   if (!dragState?.selection || !dragState.target) return null;
 
-  const isRefused = findTransferRefusal(services, dragState.selection.items, dragState.target) !== null;
+  const isRefused = findTransferError(services, dragState.selection.items, dragState.target) !== null;
   const borderColor = isRefused ? colors.outline : colors.primary;
   const backgroundColor = isRefused ? colors.surfaceVariant : colors.primaryContainer;
   return (

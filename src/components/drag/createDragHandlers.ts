@@ -15,15 +15,15 @@ const SCROLL_TOUCH_WINDOW_MS = LONG_PRESS_DURATION_MS + 100;
 
 interface DragHandlers {
   handleScrollStart(): void;
-  handleHold(point: Point): void;
+  handleLongPress(point: Point): void;
   handleMove(point: Point): void;
-  handleRelease(isCanceled: boolean): void;
+  handleRelease(isCancelled: boolean): void;
 }
 
 /** The steps of one list's long press, drag and drop, on the JavaScript thread. */
 export function createDragHandlers(services: AppServices, paneId: PaneId, listRefs: ListRefs): DragHandlers {
   const { drag, panes } = services;
-  let holdPoint: Point | null = null;
+  let longPressPoint: Point | null = null;
   let isDragging = false;
   let scrollStartedAt = -Infinity;
 
@@ -38,26 +38,26 @@ export function createDragHandlers(services: AppServices, paneId: PaneId, listRe
     handleScrollStart() {
       scrollStartedAt = Date.now();
     },
-    handleHold(point) {
+    handleLongPress(point) {
       // A touch that stops a fling starts a scroll, and does not cancel the gesture.
       const isScrollTouch = Date.now() - scrollStartedAt < SCROLL_TOUCH_WINDOW_MS;
       const item = isScrollTouch ? null : findItemAt(listRefs, point);
-      holdPoint = item && point;
+      longPressPoint = item && point;
       if (item && addToSelection(services, paneId, item)) playHapticTick();
     },
     handleMove(point) {
-      if (!holdPoint) return;
-      const distance = Math.hypot(point.x - holdPoint.x, point.y - holdPoint.y);
+      if (!longPressPoint) return;
+      const distance = Math.hypot(point.x - longPressPoint.x, point.y - longPressPoint.y);
       if (!isDragging && distance >= DRAG_START_DISTANCE) startDrag();
       if (isDragging) drag.movePointer(point);
     },
-    handleRelease(isCanceled) {
-      holdPoint = null;
+    handleRelease(isCancelled) {
+      longPressPoint = null;
       if (!isDragging) return;
       isDragging = false;
 
       const { selection, target } = drag.endDrag();
-      if (isCanceled || !selection || !target) return;
+      if (isCancelled || !selection || !target) return;
       requestTransfer(services, {
         selection,
         destination: pickLocation(target),

@@ -21,7 +21,7 @@ export function useListDrag(
 ): { dragGesture: PanGesture; handleScrollStart(): void } {
   const services = useServices();
   const pointer = use(DragPointerContext);
-  const { handleHold, handleMove, handleRelease, handleScrollStart } = useMemo(
+  const { handleLongPress, handleMove, handleRelease, handleScrollStart } = useMemo(
     () => createDragHandlers(services, paneId, listRefs),
     [services, paneId, listRefs],
   );
@@ -46,7 +46,7 @@ export function useListDrag(
     activateAfterLongPress: LONG_PRESS_DURATION_MS,
     maxPointers: 1,
     onActivate: (event) => {
-      scheduleOnRN(handleHold, { x: event.absoluteX, y: event.absoluteY });
+      scheduleOnRN(handleLongPress, { x: event.absoluteX, y: event.absoluteY });
     },
     onUpdate: (event) => {
       const point = { x: event.absoluteX, y: event.absoluteY };

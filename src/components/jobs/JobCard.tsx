@@ -16,7 +16,7 @@ import {
   describeJobSpeed,
   describeJobStatus,
   describeJobTitle,
-  describeJobWait,
+  describeIdleReason,
   describeRemainingTime,
 } from '@/lib/text/jobText';
 import { joinDetails, preventLineBreaks } from '@/lib/text/quantities';
@@ -30,7 +30,7 @@ export function JobCard({ job, now }: { job: TransferJob; now: number }): ReactE
   const services = useServices();
   const colors = useColors();
   const isActive = isJobActive(job);
-  const buttons = getJobButtons(services, job).map((button) => (
+  const buttons = getJobButtons(services, job).allButtons.map((button) => (
     <PillButton key={button.label} variant="text" {...button} />
   ));
   const elapsedTime =
@@ -60,7 +60,7 @@ export function JobCard({ job, now }: { job: TransferJob; now: number }): ReactE
       {isActive && (
         <View style={styles.line}>
           <AppText variant="detail" style={styles.status}>
-            {describeJobWait(job) ?? joinDetails(describeJobSpeed(job), describeRemainingTime(job))}
+            {describeIdleReason(job) ?? joinDetails(describeJobSpeed(job), describeRemainingTime(job))}
           </AppText>
           {buttons}
         </View>

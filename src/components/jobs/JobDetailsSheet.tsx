@@ -1,22 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Group } from '@/components/ui/Group';
 import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
 import { PillButton } from '@/components/ui/PillButton';
 import { ValueRow } from '@/components/ui/ValueRow';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useJobs } from '@/hooks/useJobs';
 import { useServices } from '@/hooks/useServices';
-import { describeErrorCode } from '@/lib/errors/describeError';
-import { getParentLocation } from '@/lib/files/locations';
-import { isJobActive } from '@/lib/jobs/jobStates';
+import { findJobOrigin, getJobDestination, isJobActive } from '@/lib/jobs/jobStates';
 import type { TransferJob } from '@/lib/jobs/TransferJob';
 import { formatFullDate } from '@/lib/text/dates';
-import { describeJobStatus, describeJobTitle, getJobDestination } from '@/lib/text/jobText';
+import { describeJobStatus, describeJobTitle } from '@/lib/text/jobText';
 import { formatLocationPath } from '@/lib/text/locationText';
 import { formatCount, formatInteger } from '@/lib/text/quantities';
+import { revealJobOutput } from '@/stores/commands/jobCommands';
 import type { OverlayProps } from '@/stores/overlayStore';
 
 import { getJobButtons } from './getJobButtons';
@@ -31,15 +32,23 @@ const OUTCOME_ROW_HEIGHT = 72;
 
 export function JobDetailsSheet({ jobId }: OverlayProps['jobDetails']): ReactElement | null {
   const services = useServices();
+  const navigation = useNavigation();
+  const guardPress = useDoubleTapGuard();
   const job = useJobs().find(({ id }) => id === jobId);
   if (!job) return null;
 
-  const buttons = getJobButtons(services, job).map((button) => (
-    <PillButton key={button.label} variant="tonal" {...button} />
+  function showDestination(finishedJob: TransferJob): void {
+    revealJobOutput(services, finishedJob);
+    navigation.navigate('Tabs', { screen: 'Files' }, { pop: true });
+  }
+
+  const buttons = getJobButtons(services, job).allButtons.map((button) => (
+    <PillButton key={button.label} variant="tonal" {...button} onPress={() => guardPress(button.onPress)} />
   ));
   return (
     <BottomSheet
       label="Job details"
+      dismissLabel="Close"
       header={
         <ListRow
           title={describeJobTitle(job)}
@@ -50,12 +59,9 @@ export function JobDetailsSheet({ jobId }: OverlayProps['jobDetails']): ReactEle
       }
       footer={
         <>
-          <PillButton
-            variant="text"
-            label="Close"
-            onPress={services.overlays.closeOverlay}
-            style={styles.closeButton}
-          />
+          {job.state === 'done' && job.op !== 'delete' && (
+            <PillButton variant="tonal" label="Show in folder" onPress={() => showDestination(job)} />
+          )}
           {buttons}
         </>
       }
@@ -77,29 +83,18 @@ export function JobDetailsSheet({ jobId }: OverlayProps['jobDetails']): ReactEle
 
 function JobSummary({ job }: { job: TransferJob }): ReactElement {
   const { getLabel } = useServices().volumes;
-  const [firstSource] = job.sources;
-  const hasRoute = firstSource !== undefined && 'destination' in job.request;
-  const errorText = job.error && describeErrorCode(job.error);
+  const origin = findJobOrigin(job);
 
   return (
     <View>
       <UndoButton job={job} />
       {isJobActive(job) && <JobProgress job={job} />}
       <View style={styles.summary}>
-        {errorText && (
-          <Notice
-            tone="error"
-            icon="alert-circle-outline"
-            title={errorText.title}
-            message={errorText.advice}
-          />
-        )}
+        {job.error && <ErrorNotice errorCode={job.error} />}
         <Group>
-          {hasRoute && (
-            <ValueRow label="From" value={formatLocationPath(getParentLocation(firstSource), getLabel)} />
-          )}
+          {origin && <ValueRow label="From" value={formatLocationPath(origin, getLabel)} />}
           <ValueRow
-            label={hasRoute ? 'To' : 'Where'}
+            label={origin ? 'To' : 'Where'}
             value={formatLocationPath(getJobDestination(job), getLabel)}
           />
           {job.filesTotal > 0 && (
@@ -117,7 +112,6 @@ function JobSummary({ job }: { job: TransferJob }): ReactElement {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: 0, paddingVertical: 0 },
-  closeButton: { marginRight: 'auto' },
   outcomes: { flexShrink: 1 },
   summary: { gap: 12, paddingHorizontal: 16, paddingTop: 8 },
 });

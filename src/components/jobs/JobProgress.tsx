@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { LinearProgress } from '@/components/ui/LinearProgress';
+import { getJobProgress } from '@/lib/jobs/jobStates';
 import type { TransferJob } from '@/lib/jobs/TransferJob';
-import { describeJobAmount, describeJobTitle, getJobProgress } from '@/lib/text/jobText';
+import { describeJobAmount, describeJobTitle } from '@/lib/text/jobText';
 
 /** An active job's bar, current file and bytes. */
 export function JobProgress({ job }: { job: TransferJob }): ReactElement {
-  const isRunning = job.state === 'running';
+  const isRunning = job.pauseReason === null && job.state !== 'queued';
   const progress = getJobProgress(job);
   return (
     <View style={styles.progress}>

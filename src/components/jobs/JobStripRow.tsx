@@ -3,8 +3,10 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { PillButton } from '@/components/ui/PillButton';
+import { ProgressRing } from '@/components/ui/ProgressRing';
 import { FLOATING_SHADOW, RADII } from '@/constants/layout';
 import { useColors } from '@/hooks/useColors';
+import type { PressGuard } from '@/hooks/useDoubleTapGuard';
 import { useServices } from '@/hooks/useServices';
 import { useUndoCountdown } from '@/hooks/useUndoCountdown';
 import type { TransferJob } from '@/lib/jobs/TransferJob';
@@ -14,11 +16,11 @@ import { summarizeOutcomes } from '@/lib/text/outcomeText';
 import { undoJob } from '@/stores/commands/jobCommands';
 
 import { getJobButtons } from './getJobButtons';
-import { JobIndicator, ProgressRing } from './JobIndicator';
+import { JobIndicator } from './JobIndicator';
 
 const MIN_WINDOW_WIDTH_FOR_SPEED = 400;
 
-export function JobStripRow({ job }: { job: TransferJob }): ReactElement {
+export function JobStripRow({ job, guardPress }: { job: TransferJob; guardPress: PressGuard }): ReactElement {
   const services = useServices();
   const colors = useColors();
   const undoSecondCount = useUndoCountdown(job);
@@ -30,7 +32,7 @@ export function JobStripRow({ job }: { job: TransferJob }): ReactElement {
     : describeJobStatus(job, { includesSpeed });
   const button = canUndo
     ? { label: getUndoLabel(job), onPress: () => undoJob(services, job.id) }
-    : getJobButtons(services, job).at(-1);
+    : getJobButtons(services, job).primaryButton;
 
   return (
     <View style={[styles.row, { backgroundColor: colors.floatingSurface }]}>
@@ -55,7 +57,7 @@ export function JobStripRow({ job }: { job: TransferJob }): ReactElement {
           </AppText>
         </View>
       </Pressable>
-      {button && <PillButton variant="text" {...button} />}
+      {button && <PillButton variant="text" {...button} onPress={() => guardPress(button.onPress)} />}
     </View>
   );
 }

@@ -1,32 +1,42 @@
 import type { PillButtonProps } from '@/components/ui/PillButton';
+import { hasTrashFailed, isJobActive } from '@/lib/jobs/jobStates';
 import type { TransferJob } from '@/lib/jobs/TransferJob';
 import type { AppServices } from '@/stores/AppServices';
 import { requestPermanentDelete, retryJob } from '@/stores/commands/jobCommands';
 
-/** What the user can do with a job in its current state, apart from Undo. The most likely step comes last. */
-export function getJobButtons(services: AppServices, job: TransferJob): PillButtonProps[] {
-  const { jobQueue } = services;
-  const cancelButton = { label: 'Cancel', onPress: () => jobQueue.cancel(job.id) };
-  const retryButton = { label: 'Try again', onPress: () => retryJob(services, job) };
+interface JobButtons {
+  /** Cancel keeps its position, so that a double tap on Pause or Resume cannot reach it. */
+  allButtons: PillButtonProps[];
+  /** The one that the strip has room for. */
+  primaryButton: PillButtonProps | null;
+}
 
-  switch (job.state) {
-    case 'queued':
-    case 'running':
-      return [{ label: 'Pause', onPress: () => jobQueue.pause(job.id) }, cancelButton];
-    case 'paused':
-      if (job.pauseReason === 'offline') return [cancelButton];
-      return [cancelButton, { label: 'Resume', onPress: () => jobQueue.resume(job.id) }];
-    case 'failed':
-      if (job.request.op !== 'delete' || job.request.isPermanent) return [retryButton];
-      return [
-        retryButton,
-        {
-          label: 'Delete forever',
-          variant: 'destructiveText',
-          onPress: () => requestPermanentDelete(services, job),
-        },
-      ];
-    default:
-      return [];
-  }
+/** What the user can do with a job in its current state, apart from Undo. */
+export function getJobButtons(services: AppServices, job: TransferJob): JobButtons {
+  if (isJobActive(job)) return getActiveJobButtons(services, job);
+  if (job.state !== 'failed') return { allButtons: [], primaryButton: null };
+
+  const retryButton = { label: 'Try again', onPress: () => retryJob(services, job) };
+  if (!hasTrashFailed(job)) return { allButtons: [retryButton], primaryButton: retryButton };
+
+  const deleteButton: PillButtonProps = {
+    label: 'Delete forever',
+    variant: 'destructiveText',
+    onPress: () => requestPermanentDelete(services, job),
+  };
+  return { allButtons: [retryButton, deleteButton], primaryButton: deleteButton };
+}
+
+function getActiveJobButtons(
+  { jobQueue }: AppServices,
+  { id, isUndoing, pauseReason }: TransferJob,
+): JobButtons {
+  const cancelButton = { label: 'Cancel', onPress: () => jobQueue.cancel(id) };
+  const pauseButton = { label: 'Pause', onPress: () => jobQueue.pause(id) };
+  const resumeButton = { label: 'Resume', onPress: () => jobQueue.resume(id) };
+
+  if (isUndoing || pauseReason === 'offline')
+    return { allButtons: [cancelButton], primaryButton: cancelButton };
+  if (pauseReason) return { allButtons: [resumeButton, cancelButton], primaryButton: resumeButton };
+  return { allButtons: [pauseButton, cancelButton], primaryButton: cancelButton };
 }

@@ -9,7 +9,7 @@ import { ValueRow } from '@/components/ui/ValueRow';
 import { useServices } from '@/hooks/useServices';
 import { CONNECTION_TEXT } from '@/lib/text/connectionText';
 import { formatShortDate } from '@/lib/text/dates';
-import { requestConnectionRemoval } from '@/stores/commands/requestConnectionRemoval';
+import { requestConnectionRemoval } from '@/stores/commands/connectionCommands';
 import type { OverlayProps } from '@/stores/overlayStore';
 
 export function ConnectionSheet({ connection, paneId }: OverlayProps['connection']): ReactElement {
@@ -25,6 +25,7 @@ export function ConnectionSheet({ connection, paneId }: OverlayProps['connection
   return (
     <BottomSheet
       label={connection.name}
+      dismissLabel="Close"
       footer={
         <>
           <PillButton

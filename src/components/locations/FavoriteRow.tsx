@@ -2,7 +2,7 @@ import { type ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DirectoryIcon } from '@/components/files/DirectoryIcon';
-import { IconAction } from '@/components/ui/IconAction';
+import { IconButton } from '@/components/ui/IconButton';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { ListRow } from '@/components/ui/ListRow';
 import { useAsyncResult } from '@/hooks/useAsyncResult';
@@ -59,7 +59,7 @@ export function FavoriteRow({
           style={drawerStyles.row}
         />
       )}
-      <IconAction
+      <IconButton
         icon="star"
         color="primary"
         label={`Remove ${name} from favorites`}

@@ -90,5 +90,6 @@ function renderOverlay<Kind extends keyof OverlayProps>(kind: Kind, props: Overl
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  closing: { pointerEvents: 'none' },
+  // Absorbs the second press of a double tap, which would otherwise reach the screen below.
+  closing: { pointerEvents: 'box-only' },
 });

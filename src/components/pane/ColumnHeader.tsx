@@ -31,6 +31,7 @@ export function ColumnHeader({ paneId }: { paneId: PaneId }): ReactElement {
             role="button"
             aria-label={`Sort by ${label.toLowerCase()}`}
             aria-selected={isSorted}
+            accessibilityHint={isAscending ? 'Sorts descending' : 'Sorts ascending'}
             hitSlop={6}
             onPress={() =>
               panes.setSortOrder(paneId, { sortKey: columnKey, sortDir: isAscending ? 'desc' : 'asc' })

@@ -20,7 +20,7 @@ import { isItemCut } from '@/stores/clipboardStore';
 import { openFile } from '@/stores/commands/openCommands';
 import { addToSelection, getPaneSelection } from '@/stores/commands/selectionCommands';
 import { transferToOtherPane } from '@/stores/commands/transferCommands';
-import type { PaneId } from '@/stores/PaneState';
+import { isItemHighlighted, type PaneId } from '@/stores/PaneState';
 
 /** What a screen reader offers in place of the long press and the drag. */
 const ACCESSIBILITY_ACTIONS = [
@@ -58,8 +58,7 @@ export function ItemPressable({
 }: ItemPressableProps): ReactElement {
   const services = useServices();
   const colors = useColors();
-  const itemKey = getItemKey(item);
-  const isHighlighted = usePane(paneId, (pane) => pane.highlightedKey === itemKey);
+  const isHighlighted = usePane(paneId, (pane) => isItemHighlighted(pane.highlightedItem, item));
   const isCut = useStore(services.clipboard, (state) => isItemCut(state.content, item));
   const labelParts = [
     item.name,
@@ -72,7 +71,7 @@ export function ItemPressable({
 
   function handlePress(): void {
     services.panes.activatePane(paneId);
-    if (isSelecting) services.panes.toggleSelection(paneId, itemKey);
+    if (isSelecting) services.panes.toggleSelection(paneId, getItemKey(item));
     else if (item.isDir) services.panes.openDirectory(paneId, item);
     else openFile(services, item).catch(services.messages.showError);
   }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { PillButton } from '@/components/ui/PillButton';
 import { Placeholder } from '@/components/ui/Placeholder';
-import { usePane, usePaneListing, usePaneLocation, useVisibleItems } from '@/hooks/usePane';
+import { usePane, usePaneListing, useIsPaneWritable, useVisibleItems } from '@/hooks/usePane';
 import { usePaneMetrics } from '@/hooks/usePaneMetrics';
 import { useServices } from '@/hooks/useServices';
-import { useVolume } from '@/hooks/useVolume';
 import { getLocationKey } from '@/lib/files/locations';
 import { isAppInternalItem } from '@/lib/files/visibility';
 import { formatCount } from '@/lib/text/quantities';
@@ -14,7 +14,6 @@ import type { PaneId, PaneState } from '@/stores/PaneState';
 import { ColumnHeader } from './ColumnHeader';
 import { PaneError } from './PaneError';
 import { PaneList } from './PaneList';
-import { PaneSkeleton } from './PaneSkeleton';
 
 interface PaneContentProps {
   paneId: PaneId;
@@ -27,11 +26,11 @@ export function PaneContent({ paneId, bottomInset }: PaneContentProps): ReactEle
   const { hasColumns } = usePaneMetrics();
   const listing = usePaneListing(paneId);
   const items = useVisibleItems(paneId);
-  const isWritable = useVolume(usePaneLocation(paneId).volumeId)?.writable ?? false;
+  const isWritable = useIsPaneWritable(paneId);
   const isGrid = usePane(paneId, (pane) => pane.viewMode === 'grid');
   const listKey = usePane(paneId, getListKey);
 
-  if (listing.status === 'loading') return <PaneSkeleton />;
+  if (listing.status === 'loading') return <ListSkeleton />;
   if (listing.status === 'failed')
     return <PaneError paneId={paneId} errorCode={listing.errorCode} bottomInset={bottomInset} />;
   if (items.length === 0) {

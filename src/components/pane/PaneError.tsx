@@ -41,7 +41,7 @@ export function PaneError({ paneId, errorCode, bottomInset }: PaneErrorProps): R
     refresh.catch(services.messages.showError);
   }
 
-  function getRemedy(): Pick<Action, 'label' | 'onPress'> | null {
+  function getRecoveryAction(): Pick<Action, 'label' | 'onPress'> | null {
     if (errorCode === 'grantRevoked') {
       return { label: 'Grant again', onPress: () => navigation.navigate('SdGrant', { paneId, volumeId }) };
     }
@@ -58,7 +58,7 @@ export function PaneError({ paneId, errorCode, bottomInset }: PaneErrorProps): R
     };
   }
 
-  const remedy = getRemedy();
+  const recoveryAction = getRecoveryAction();
   const canRetry = errorCode !== 'grantRevoked' && errorCode !== 'secretMissing';
   return (
     <Placeholder
@@ -68,7 +68,7 @@ export function PaneError({ paneId, errorCode, bottomInset }: PaneErrorProps): R
       bottomInset={bottomInset}
     >
       {canRetry && <PillButton variant="tonal" icon="refresh" label="Retry" onPress={retryListing} />}
-      {remedy && <PillButton variant={canRetry ? 'text' : 'tonal'} {...remedy} />}
+      {recoveryAction && <PillButton variant={canRetry ? 'text' : 'tonal'} {...recoveryAction} />}
     </Placeholder>
   );
 }

@@ -7,6 +7,7 @@ import { RADII } from '@/constants/layout';
 import { useColors } from '@/hooks/useColors';
 import { useActivePaneId, usePaneLocation } from '@/hooks/usePane';
 import { usePaneMetrics } from '@/hooks/usePaneMetrics';
+import { usePaneNames } from '@/hooks/usePaneNames';
 import { useServices } from '@/hooks/useServices';
 import type { PaneId } from '@/stores/PaneState';
 
@@ -26,6 +27,7 @@ export const PaneView = memo(function PaneView({ paneId, bottomInset }: PaneView
   const colors = useColors();
   const { hasColumns } = usePaneMetrics();
   const location = usePaneLocation(paneId);
+  const paneName = usePaneNames()[paneId];
   const isActive = useActivePaneId() === paneId;
   const viewRef = useViewDropZone({ paneId, ...location }, { isFallback: true });
 
@@ -39,6 +41,8 @@ export const PaneView = memo(function PaneView({ paneId, bottomInset }: PaneView
     <View
       ref={viewRef}
       testID={`pane-${paneId}`}
+      role="region"
+      aria-label={paneName}
       onStartShouldSetResponderCapture={activateOnTouch}
       style={[
         styles.pane,

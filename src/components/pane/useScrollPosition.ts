@@ -4,9 +4,9 @@ import { useEffect, useState } from 'react';
 import type { ListRefs } from '@/components/drag/listGeometry';
 import { usePane } from '@/hooks/usePane';
 import { useServices } from '@/hooks/useServices';
-import { type FileItem, getItemKey } from '@/lib/files/FileItem';
+import type { FileItem } from '@/lib/files/FileItem';
 import { getLocationKey } from '@/lib/files/locations';
-import type { PaneId } from '@/stores/PaneState';
+import { isItemHighlighted, type PaneId } from '@/stores/PaneState';
 
 const HIGHLIGHT_DURATION_MS = 6000;
 
@@ -24,18 +24,21 @@ export function useScrollPosition(
   const { panes } = useServices();
   const locationKey = usePane(paneId, getLocationKey);
   const scrollPositions = usePane(paneId, (pane) => pane.scrollPositions);
-  const highlightedKey = usePane(paneId, (pane) => pane.highlightedKey);
+  const highlightedItem = usePane(paneId, (pane) => pane.highlightedItem);
   const [initialPosition] = useState(() =>
-    highlightedKey === null ? scrollPositions.get(locationKey) : undefined,
+    highlightedItem === null ? scrollPositions.get(locationKey) : undefined,
   );
   const [hasLoaded, setHasLoaded] = useState(false);
   const highlightedIndex =
-    highlightedKey === null ? -1 : items.findIndex((item) => getItemKey(item) === highlightedKey);
+    highlightedItem === null ? -1 : items.findIndex((item) => isItemHighlighted(highlightedItem, item));
 
   useEffect(() => {
     if (!hasLoaded || highlightedIndex === -1) return;
     void listRef.current?.scrollToIndex({ index: highlightedIndex, viewPosition: 0.4, animated: false });
-    const timer = setTimeout(() => panes.updatePane(paneId, { highlightedKey: null }), HIGHLIGHT_DURATION_MS);
+    const timer = setTimeout(
+      () => panes.updatePane(paneId, { highlightedItem: null }),
+      HIGHLIGHT_DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [hasLoaded, highlightedIndex, listRef, paneId, panes]);
 

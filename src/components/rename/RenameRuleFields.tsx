@@ -6,13 +6,14 @@ import { FilterChip } from '@/components/ui/FilterChip';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import type { LetterCase, NumberPosition, RenameRule } from '@/lib/rename/RenameRule';
+import { parseWholeNumber } from '@/lib/text/parseWholeNumber';
 
 /** The rule with its number as typed. */
 export type RenameFormValues = Omit<RenameRule, 'firstNumber'> & { firstNumber: string };
 
-type Step = 'replace' | 'add' | 'number' | 'case';
+type FieldTab = 'replace' | 'add' | 'number' | 'case';
 
-const STEP_OPTIONS: { value: Step; label: string }[] = [
+const TAB_OPTIONS: { value: FieldTab; label: string }[] = [
   { value: 'replace', label: 'Replace' },
   { value: 'add', label: 'Add' },
   { value: 'number', label: 'Number' },
@@ -35,19 +36,19 @@ interface FieldsProps {
   control: Control<RenameFormValues>;
 }
 
-export function findFirstNumberError(text: string): string | null {
-  return /^\s*\d{1,9}\s*$/.test(text) ? null : 'Enter a whole number';
+function findFirstNumberError(text: string): string | null {
+  return parseWholeNumber(text) === null ? 'Enter a whole number' : null;
 }
 
-/** Shows one step at a time, which leaves room for the preview above the keyboard. All steps apply together. */
+/** Shows one tab at a time, which leaves room for the preview above the keyboard. All tabs apply together. */
 export function RenameRuleFields({ control }: FieldsProps): ReactElement {
-  const [step, setStep] = useState<Step>('replace');
+  const [tab, setTab] = useState<FieldTab>('replace');
   const fieldProps = { control, style: styles.field };
 
   return (
     <View style={styles.form}>
-      <SegmentedControl label="Kind of change" options={STEP_OPTIONS} value={step} onChange={setStep} />
-      {step === 'replace' && (
+      <SegmentedControl label="Kind of change" options={TAB_OPTIONS} value={tab} onChange={setTab} />
+      {tab === 'replace' && (
         <View style={styles.row}>
           <TextField {...fieldProps} name="findText" label="Find" />
           <TextField {...fieldProps} name="replacementText" label="Replace with" />
@@ -55,13 +56,13 @@ export function RenameRuleFields({ control }: FieldsProps): ReactElement {
           <FlagChip control={control} name="includesExtension" label="Include extension" />
         </View>
       )}
-      {step === 'add' && (
+      {tab === 'add' && (
         <View style={styles.row}>
           <TextField {...fieldProps} name="prefix" label="Prefix" />
           <TextField {...fieldProps} name="suffix" label="Suffix" />
         </View>
       )}
-      {step === 'number' && (
+      {tab === 'number' && (
         <View style={styles.row}>
           <TextField
             {...fieldProps}
@@ -79,7 +80,7 @@ export function RenameRuleFields({ control }: FieldsProps): ReactElement {
           />
         </View>
       )}
-      {step === 'case' && (
+      {tab === 'case' && (
         <View style={styles.row}>
           <ChoiceChips control={control} name="letterCase" labels={LETTER_CASE_LABELS} offValue="unchanged" />
           <FlagChip control={control} name="includesExtension" label="Include extension" />
@@ -129,7 +130,7 @@ function ChoiceChips({ control, name, labels, offValue }: ChoiceChipsProps): Rea
 }
 
 const styles = StyleSheet.create({
-  form: { gap: 8, paddingHorizontal: 16, paddingBottom: 4 },
+  form: { gap: 8 },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 2 },
   field: { flexGrow: 1, flexBasis: '45%' },
 });

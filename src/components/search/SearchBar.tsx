@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { IconAction } from '@/components/ui/IconAction';
+import { IconButton } from '@/components/ui/IconButton';
 import { RADII } from '@/constants/layout';
 import { FONT_FAMILIES } from '@/constants/typography';
 import { useColors } from '@/hooks/useColors';
@@ -19,7 +19,7 @@ export function SearchBar({ query, placeholder, onChange, onSubmit }: SearchBarP
   const colors = useColors();
   return (
     <View style={[styles.bar, { backgroundColor: colors.surface }]}>
-      <IconAction icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />
+      <IconButton icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />
       <TextInput
         role="searchbox"
         aria-label="Search by name"
@@ -38,7 +38,7 @@ export function SearchBar({ query, placeholder, onChange, onSubmit }: SearchBarP
         onSubmitEditing={onSubmit}
         style={[styles.input, { color: colors.onSurface }]}
       />
-      {query !== '' && <IconAction icon="close" label="Clear search" onPress={() => onChange('')} />}
+      {query !== '' && <IconButton icon="close" label="Clear search" onPress={() => onChange('')} />}
     </View>
   );
 }

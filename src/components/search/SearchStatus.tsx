@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { LinearProgress } from '@/components/ui/LinearProgress';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { PillButton } from '@/components/ui/PillButton';
 import { useServices } from '@/hooks/useServices';
-import { describeErrorCode } from '@/lib/errors/describeError';
 import type { SearchRun } from '@/lib/search/SearchRun';
 import { formatLocationName } from '@/lib/text/locationText';
 import { CAP_NOTICE, describeSearchCounts, describeSearchState } from '@/lib/text/searchText';
@@ -24,9 +24,8 @@ export function SearchStatus({ run, onStop, onRetry }: SearchStatusProps): React
     { volumeId: run.volumeId, path: run.rootPath },
     useServices().volumes.getLabel,
   );
-  const errorText = run.error && describeErrorCode(run.error);
   const isRunning = run.state === 'running';
-  const retryButton = (run.state === 'stopped' || errorText) && (
+  const retryButton = (run.state === 'stopped' || run.error) && (
     <PillButton variant="tonal" icon="refresh" label="Retry" onPress={onRetry} />
   );
 
@@ -46,9 +45,7 @@ export function SearchStatus({ run, onStop, onRetry }: SearchStatusProps): React
         {isRunning && <LinearProgress label="Searching" progress={null} height={PROGRESS_HEIGHT} />}
       </View>
       {run.isCapReached && <Notice tone="warning" icon="filter-outline" {...CAP_NOTICE} />}
-      {errorText && (
-        <Notice tone="error" icon="alert-circle-outline" title={errorText.title} message={errorText.advice} />
-      )}
+      {run.error && <ErrorNotice errorCode={run.error} />}
     </View>
   );
 }

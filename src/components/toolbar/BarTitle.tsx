@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { IconAction } from '@/components/ui/IconAction';
+import { IconButton } from '@/components/ui/IconButton';
 import { Logo } from '@/components/ui/Logo';
 import { BAR_MAX_FONT_SCALE } from '@/constants/typography';
 import { useActivePaneId, useSelectedItems } from '@/hooks/usePane';
@@ -32,7 +32,7 @@ export function BarTitle({ isCompact = false }: { isCompact?: boolean }): ReactE
   const sizeText = formatTotalSize(selectedItems);
   return (
     <View style={styles.title}>
-      <IconAction icon="close" label="Clear selection" onPress={panes.clearActiveSelection} />
+      <IconButton icon="close" label="Clear selection" onPress={panes.clearActiveSelection} />
       <View style={styles.summary}>
         <AppText
           role="heading"

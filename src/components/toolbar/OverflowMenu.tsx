@@ -24,7 +24,7 @@ export function OverflowMenu({ displacedActions }: OverflowMenuProps): ReactElem
   const paneId = useActivePaneId();
   const selectedItems = useSelectedItems(paneId);
   const hasItems = useVisibleItems(paneId).length > 0;
-  const { selectAllAction, itemActions, selectionActions } = useSelectionMenuActions();
+  const { selectAllAction, fileActions, selectionActions } = useSelectionMenuActions();
 
   function createFavoriteAction(location: DirectoryLocation): Action {
     const isFavorite = favorites.isFavorite(location);
@@ -43,7 +43,7 @@ export function OverflowMenu({ displacedActions }: OverflowMenuProps): ReactElem
   function getSelectionSections(): Action[][] {
     const favoriteActions =
       selectedItems.length === 1 ? selectedItems.filter((item) => item.isDir).map(createFavoriteAction) : [];
-    return [[...itemActions, ...favoriteActions], selectionActions, displacedActions];
+    return [[...fileActions, ...favoriteActions], selectionActions, displacedActions];
   }
 
   function getDirectorySections(): Action[][] {

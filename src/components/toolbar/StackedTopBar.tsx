@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { IconAction } from '@/components/ui/IconAction';
+import { IconButton } from '@/components/ui/IconButton';
 import { useActivePaneId, useSelectedItems } from '@/hooks/usePane';
 
 import { barStyles } from './barStyles';
@@ -20,7 +20,7 @@ export function StackedTopBar(): ReactElement {
     <View role="toolbar" collapsable={false} style={barStyles.bar}>
       <BarTitle />
       {barActions.map((action) => (
-        <IconAction key={action.label} {...action} />
+        <IconButton key={action.label} {...action} />
       ))}
       <OverflowMenu displacedActions={isSelecting ? paneActions : []} />
     </View>

@@ -1,13 +1,12 @@
 import { useStore } from 'zustand';
 
 import type { Action } from '@/components/ui/Action';
-import { useActivePaneId, usePaneLocation, useSelectedItems } from '@/hooks/usePane';
+import { useActivePaneId, useIsPaneWritable, useSelectedItems } from '@/hooks/usePane';
 import { useServices } from '@/hooks/useServices';
-import { useVolume } from '@/hooks/useVolume';
 import { isPossibleArchive } from '@/lib/files/fileTypes';
 import { requestDelete, requestRename } from '@/stores/commands/jobCommands';
 import { bindToActiveSelection } from '@/stores/commands/selectionCommands';
-import { pasteClipboard, putOnClipboard } from '@/stores/commands/transferCommands';
+import { pasteClipboard, setClipboardSelection } from '@/stores/commands/transferCommands';
 
 /** The seven toolbar actions that act on the active pane's selection or on the clipboard. */
 export function useItemActions(): Action[] {
@@ -15,7 +14,7 @@ export function useItemActions(): Action[] {
   const { openOverlay } = services.overlays;
   const paneId = useActivePaneId();
   const selectedItems = useSelectedItems(paneId);
-  const isReadOnly = !useVolume(usePaneLocation(paneId).volumeId)?.writable;
+  const isReadOnly = !useIsPaneWritable(paneId);
   const clipboardCount = useStore(services.clipboard, (state) => state.content?.selection.items.length);
   const isEmpty = selectedItems.length === 0;
   const isOneArchive = selectedItems.length === 1 && selectedItems.every(isPossibleArchive);
@@ -25,13 +24,17 @@ export function useItemActions(): Action[] {
       label: 'Copy',
       icon: 'content-copy',
       isDisabled: isEmpty,
-      onPress: bindToActiveSelection(services, (selection) => putOnClipboard(services, selection, 'copy')),
+      onPress: bindToActiveSelection(services, (selection) =>
+        setClipboardSelection(services, selection, 'copy'),
+      ),
     },
     {
       label: 'Cut',
       icon: 'content-cut',
       isDisabled: isEmpty || isReadOnly,
-      onPress: bindToActiveSelection(services, (selection) => putOnClipboard(services, selection, 'move')),
+      onPress: bindToActiveSelection(services, (selection) =>
+        setClipboardSelection(services, selection, 'move'),
+      ),
     },
     {
       label: 'Paste',

@@ -2,16 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { Action } from '@/components/ui/Action';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
-import { useActivePaneId, usePaneListing, usePaneLocation } from '@/hooks/usePane';
+import { useActivePaneId, usePaneListing, useIsPaneWritable } from '@/hooks/usePane';
 import { useServices } from '@/hooks/useServices';
-import { useVolume } from '@/hooks/useVolume';
 
 /** The three toolbar actions that need no selection. */
 export function usePaneActions(): Action[] {
   const { overlays, panes } = useServices();
   const navigation = useNavigation();
   const paneId = useActivePaneId();
-  const isWritable = useVolume(usePaneLocation(paneId).volumeId)?.writable;
+  const isWritable = useIsPaneWritable(paneId);
   const isLoaded = usePaneListing(paneId).status === 'loaded';
   const swapIcon = useIsWideLayout() ? 'swap-horizontal' : 'swap-vertical';
 

@@ -1,10 +1,10 @@
 import type { Action } from '@/components/ui/Action';
-import { useActivePaneId, usePaneLocation, useSelectedItems } from '@/hooks/usePane';
+import { useActivePaneId, useIsPaneWritable, useSelectedItems } from '@/hooks/usePane';
 import { useServices } from '@/hooks/useServices';
-import { useVolume } from '@/hooks/useVolume';
 import { isPossibleArchive } from '@/lib/files/fileTypes';
 import { invertSelection, selectAll, selectRange } from '@/lib/files/selectionRules';
 import { browseArchive } from '@/stores/commands/browseArchive';
+import { restoreVersion } from '@/stores/commands/jobCommands';
 import { shareFile } from '@/stores/commands/openCommands';
 import { applySelectionRule, bindToActiveSelection } from '@/stores/commands/selectionCommands';
 import { transferToOtherPane } from '@/stores/commands/transferCommands';
@@ -12,7 +12,7 @@ import { transferToOtherPane } from '@/stores/commands/transferCommands';
 interface SelectionMenuActions {
   selectAllAction: Action;
   detailsAction: Action;
-  itemActions: Action[];
+  fileActions: Action[];
   selectionActions: Action[];
 }
 
@@ -21,10 +21,10 @@ export function useSelectionMenuActions(): SelectionMenuActions {
   const services = useServices();
   const paneId = useActivePaneId();
   const selectedItems = useSelectedItems(paneId);
-  const isWritable = useVolume(usePaneLocation(paneId).volumeId)?.writable;
+  const isWritable = useIsPaneWritable(paneId);
   const singleItem = selectedItems.length === 1 ? selectedItems[0] : undefined;
 
-  const itemActions: Action[] = [
+  const fileActions: Action[] = [
     {
       label: 'Copy to other pane',
       icon: 'content-duplicate',
@@ -50,10 +50,17 @@ export function useSelectionMenuActions(): SelectionMenuActions {
     },
   ];
   if (singleItem && isPossibleArchive(singleItem)) {
-    itemActions.push({
+    fileActions.push({
       label: 'Browse',
       icon: 'archive-eye-outline',
       onPress: () => browseArchive(services, singleItem),
+    });
+  }
+  if (singleItem?.versionTag === 'older') {
+    fileActions.push({
+      label: 'Restore this version',
+      icon: 'history',
+      onPress: () => restoreVersion(services, singleItem),
     });
   }
 
@@ -70,7 +77,7 @@ export function useSelectionMenuActions(): SelectionMenuActions {
         services.overlays.openOverlay({ kind: 'details', selection }),
       ),
     },
-    itemActions,
+    fileActions,
     selectionActions: [
       {
         label: 'Select range',

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ItemIcon } from '@/components/files/ItemIcon';
 import { AppText } from '@/components/ui/AppText';
-import { IconAction } from '@/components/ui/IconAction';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { getBaseName } from '@/lib/files/paths';
 import type { TrashEntry } from '@/lib/trash/TrashEntry';
@@ -41,14 +41,14 @@ export function TrashEntryRow({
         </AppText>
         <AppText variant="note">{deletionText}</AppText>
       </ListRow>
-      <IconAction
+      <IconButton
         icon="restore"
         color="onSurfaceVariant"
         label={`Restore ${name}`}
         isDisabled={isBusy}
         onPress={onRestore}
       />
-      <IconAction
+      <IconButton
         icon="delete-forever-outline"
         color="onSurfaceVariant"
         label={`Delete forever ${name}`}

@@ -12,6 +12,7 @@ import { useOverlayVisibility } from '@/hooks/useOverlayVisibility';
 import { useServices } from '@/hooks/useServices';
 
 import { AppText } from './AppText';
+import { PillButton } from './PillButton';
 
 const SLIDE_DISTANCE = 160;
 const DISMISS_DISTANCE = 64;
@@ -23,8 +24,12 @@ interface BottomSheetProps {
   header?: ReactNode;
   /** Scrollable content, which shrinks to the room that is left. */
   children: ReactNode;
-  /** Buttons that stay visible below the content. */
+  /** The buttons after the dismiss button. */
   footer?: ReactNode;
+  /** Adds a row of buttons that stays visible below the content. */
+  dismissLabel?: 'Cancel' | 'Close';
+  /** For a sheet whose typed text a stray tap or swipe must not discard. */
+  ignoresOutsideTap?: boolean;
   /** Fills the window's height, for content that is a virtualised list. */
   isFullHeight?: boolean;
 }
@@ -35,6 +40,8 @@ export function BottomSheet({
   header,
   children,
   footer,
+  dismissLabel,
+  ignoresOutsideTap = false,
   isFullHeight = false,
 }: BottomSheetProps): ReactElement {
   const { closeOverlay } = useServices().overlays;
@@ -49,6 +56,7 @@ export function BottomSheet({
   }, [isVisible, offset]);
 
   const dismissGesture = usePanGesture({
+    enabled: !ignoresOutsideTap,
     onUpdate: (event) => offset.set(Math.max(0, event.translationY)),
     onDeactivate: (event) => {
       if (!event.canceled && event.translationY > DISMISS_DISTANCE) scheduleOnRN(closeOverlay);
@@ -59,6 +67,8 @@ export function BottomSheet({
   return (
     <Modal
       visible={isVisible}
+      dismissable={!ignoresOutsideTap}
+      dismissableBackButton
       onDismiss={closeOverlay}
       overlayAccessibilityLabel="Close sheet"
       style={[styles.modal, { marginLeft: insets.left, marginRight: insets.right }]}
@@ -85,7 +95,17 @@ export function BottomSheet({
           </View>
         </GestureDetector>
         {children}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {dismissLabel && (
+          <View style={styles.footer}>
+            <PillButton
+              variant="text"
+              label={dismissLabel}
+              onPress={closeOverlay}
+              style={styles.dismissButton}
+            />
+            {footer}
+          </View>
+        )}
       </Animated.View>
     </Modal>
   );
@@ -112,6 +132,7 @@ const styles = StyleSheet.create({
     marginBottom: 16,
     borderRadius: RADII.pill,
   },
+  dismissButton: { marginRight: 'auto' },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -11,7 +11,7 @@ import { useColors } from '@/hooks/useColors';
 import type { Action } from './Action';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { IconAction } from './IconAction';
+import { IconButton } from './IconButton';
 
 export interface MenuAction extends Action {
   /** Set on each option of a radio group. */
@@ -36,7 +36,7 @@ export function MenuButton({ icon, label, color, getSections }: MenuButtonProps)
 
   return (
     <View>
-      <IconAction
+      <IconButton
         icon={icon}
         label={label}
         color={color}

@@ -7,8 +7,6 @@ import { useStore } from 'zustand';
 import { CONTENT_MAX_WIDTH, RADII } from '@/constants/layout';
 import { useServices } from '@/hooks/useServices';
 
-const MESSAGE_DURATION_MS = 5000;
-
 /** The current message. Each screen positions one, and only the focused screen's shows. */
 export function MessageSnackbar(): ReactElement | null {
   const { messages } = useServices();
@@ -20,7 +18,7 @@ export function MessageSnackbar(): ReactElement | null {
     <Snackbar
       key={message.id}
       visible
-      duration={MESSAGE_DURATION_MS}
+      duration={Infinity}
       onDismiss={messages.dismissMessage}
       onIconPress={messages.dismissMessage}
       iconAccessibilityLabel="Dismiss message"

@@ -38,7 +38,7 @@ export function Placeholder({
           <IconCircle icon={icon} size={64} />
         </View>
       )}
-      <AppText role="heading" variant="heading" style={styles.text}>
+      <AppText role="heading" accessibilityLiveRegion="polite" variant="heading" style={styles.text}>
         {title}
       </AppText>
       <AppText variant="note" style={styles.text}>

@@ -7,22 +7,26 @@ import { useScreenPadding } from '@/hooks/useScreenPadding';
 
 import { MessageSnackbar } from './MessageSnackbar';
 
-/** A single-column page: clear of the system bars, centred on a wide window, with the snackbar at its bottom. */
-export function Screen({
-  avoidsKeyboard = false,
-  children,
-}: {
+interface ScreenProps {
   avoidsKeyboard?: boolean;
+  /** Below the content, and never covered by the snackbar. */
+  footer?: ReactNode;
   children: ReactNode;
-}): ReactElement {
+}
+
+/** A single-column page: clear of the system bars, centred on a wide window, with the snackbar at its bottom. */
+export function Screen({ avoidsKeyboard = false, footer, children }: ScreenProps): ReactElement {
   return (
     <KeyboardAvoidingView enabled={avoidsKeyboard} behavior="padding" style={styles.fill}>
       <View style={[styles.screen, useScreenPadding()]}>
         <View style={styles.column}>
-          {children}
-          <View style={styles.snackbar}>
-            <MessageSnackbar />
+          <View style={styles.fill}>
+            {children}
+            <View style={styles.snackbar}>
+              <MessageSnackbar />
+            </View>
           </View>
+          {footer}
         </View>
       </View>
     </KeyboardAvoidingView>

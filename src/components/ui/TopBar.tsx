@@ -3,14 +3,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
-import { IconAction } from './IconAction';
+import { IconButton } from './IconButton';
 
 /** The bar of a pushed screen. `children` are its actions. */
 export function TopBar({ title, children }: { title?: string; children?: ReactNode }): ReactElement {
   const navigation = useNavigation();
   return (
     <View style={styles.bar}>
-      <IconAction icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />
+      <IconButton icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />
       {title && (
         <AppText role="heading" variant="barTitle" numberOfLines={1} style={styles.title}>
           {title}

@@ -8,6 +8,7 @@ const ERROR_TEXT = {
   ...VOLUME_ERROR_TEXT,
   ...JOB_ERROR_TEXT,
   ...ARCHIVE_ERROR_TEXT,
+  alreadyInDestination: { title: 'Already in this folder', advice: 'Open another folder first.' },
   tooLargeToOpen: { title: 'This file is over 1 GB', advice: 'Copy it to your phone first.' },
   unknown: { title: 'Something went wrong', advice: 'Try again.' },
 };

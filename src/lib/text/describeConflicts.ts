@@ -8,6 +8,8 @@ export interface ConflictPreview {
   takenCount: number;
   /** The name that "keep both" gives to the first item whose name is taken. */
   firstUniqueName: string | null;
+  /** The items are copied into their own directory, where a copy never replaces its source. */
+  conflictsWithSource: boolean;
 }
 
 const POLICY_EXPLANATIONS: Record<ConflictPolicy, string> = {
@@ -26,6 +28,10 @@ export function previewConflicts(
   const [firstItem] = conflictingItems;
   return {
     takenCount: conflictingItems.length,
+    conflictsWithSource: destinationItems.some(
+      ({ volumeId, path }) =>
+        volumeId === firstItem?.volumeId && path === firstItem.path && firstItem.versionTag !== 'older',
+    ),
     firstUniqueName: firstItem ? createUniqueName(firstItem.name, firstItem.isDir, isTaken) : null,
   };
 }
@@ -35,9 +41,10 @@ export function describeConflicts(policy: ConflictPolicy, preview: ConflictPrevi
   if (!preview) return POLICY_EXPLANATIONS[policy];
   if (preview.takenCount === 0) return 'No name is taken there.';
 
-  const isOneRenamed = policy === 'keepBoth' && preview.takenCount === 1;
+  const appliedPolicy = preview.conflictsWithSource && policy === 'overwrite' ? 'keepBoth' : policy;
+  const isOneRenamed = appliedPolicy === 'keepBoth' && preview.takenCount === 1;
   const consequence = isOneRenamed
     ? `It will arrive as “${preview.firstUniqueName}”.`
-    : POLICY_EXPLANATIONS[policy];
+    : POLICY_EXPLANATIONS[appliedPolicy];
   return `${formatCount(preview.takenCount, 'name is', 'names are')} taken. ${consequence}`;
 }

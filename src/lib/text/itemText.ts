@@ -4,7 +4,7 @@ import { type NameRules, type NameViolation, splitExtension } from '@/lib/files/
 import { sumSizes } from '@/lib/files/sumSizes';
 
 import { formatShortDate } from './dates';
-import { formatByteSize, formatCount, formatInteger } from './quantities';
+import { formatByteSize, formatCount, formatInteger, joinDetails } from './quantities';
 
 export const VERSION_TAG_LABELS = { latest: 'Latest', older: 'Older version' };
 
@@ -53,6 +53,12 @@ export function describeItems(items: { name: string }[]): string {
 export function summarizeNames(items: { name: string }[]): string {
   const firstName = items[0]?.name ?? '';
   return items.length > 1 ? `${firstName} and ${formatInteger(items.length - 1)} more` : firstName;
+}
+
+/** ` (Older version · Jan 5)` for a single item that is one of several versions, else the empty string. */
+export function formatVersionNote([item, ...otherItems]: FileItem[]): string {
+  if (!item?.versionTag || otherItems.length > 0) return '';
+  return ` (${joinDetails(VERSION_TAG_LABELS[item.versionTag], formatItemDate(item))})`;
 }
 
 export function describeNameViolation(violation: NameViolation, rules: NameRules): string {

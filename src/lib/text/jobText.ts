@@ -1,9 +1,7 @@
 import { describeErrorCode } from '@/lib/errors/describeError';
-import type { DirectoryLocation } from '@/lib/files/FileItem';
-import { getParentLocation } from '@/lib/files/locations';
 import { getBaseName } from '@/lib/files/paths';
 import type { JobRequest } from '@/lib/jobs/JobRequest';
-import { isJobActive } from '@/lib/jobs/jobStates';
+import { findJobOrigin, getJobDestination, getJobProgress, isJobActive } from '@/lib/jobs/jobStates';
 import type { PauseReason, TransferJob } from '@/lib/jobs/TransferJob';
 
 import { describeItems } from './itemText';
@@ -35,24 +33,13 @@ const PAUSE_TEXT: Record<PauseReason, string> = {
   interrupted: 'Paused · Bifold was closed',
 };
 
-export function getJobDestination(job: TransferJob): DirectoryLocation {
-  return { volumeId: job.destVolumeId, path: job.destPath };
-}
-
-/** From 0 to 1, or null while the totals are unknown. */
-export function getJobProgress(job: TransferJob): number | null {
-  if (job.isScanning) return null;
-  if (job.bytesTotal > 0) return job.bytesDone / job.bytesTotal;
-  return job.filesTotal > 0 ? job.filesDone / job.filesTotal : null;
-}
-
 /** `Copying 48 items`, `Couldn’t extract scans.7z`. */
 export function describeJobTitle(job: TransferJob): string {
   const { infinitive, progressive, past } = VERBS[job.op];
   const subject = job.request.op === 'zip' ? job.request.archiveName : describeItems(job.sources);
   switch (job.state) {
     case 'done':
-      return wereAllSourcesSkipped(job) ? `Nothing to ${infinitive.toLowerCase()}` : `${past} ${subject}`;
+      return wasEverythingSkipped(job) ? `Nothing to ${infinitive.toLowerCase()}` : `${past} ${subject}`;
     case 'failed':
       return `Couldn’t ${infinitive.toLowerCase()} ${describeFailedItems(job) ?? subject}`;
     case 'cancelled':
@@ -67,21 +54,22 @@ export function describeJobTitle(job: TransferJob): string {
 /** The title, followed by the destination's name for a copy or a move. */
 export function describeJobHeadline(job: TransferJob, getVolumeLabel: VolumeLabelResolver): string {
   const title = describeJobTitle(job);
-  const hasDestination = (job.op === 'copy' || job.op === 'move') && job.state !== 'undone';
+  const hasDestination =
+    (job.op === 'copy' || job.op === 'move') && job.state !== 'undone' && !wasEverythingSkipped(job);
   return hasDestination ? `${title} to ${formatLocationName(getJobDestination(job), getVolumeLabel)}` : title;
 }
 
 /** `Camera → Home NAS › Photos`, or the one directory of a job that has no separate destination. */
 export function describeJobRoute(job: TransferJob, getVolumeLabel: VolumeLabelResolver): string {
   const destinationText = formatLocationPath(getJobDestination(job), getVolumeLabel);
-  const [firstSource] = job.sources;
-  if (!firstSource || !('destination' in job.request)) return destinationText;
-  return `${formatLocationName(getParentLocation(firstSource), getVolumeLabel)} → ${destinationText}`;
+  const origin = findJobOrigin(job);
+  return origin ? `${formatLocationName(origin, getVolumeLabel)} → ${destinationText}` : destinationText;
 }
 
 /** Why an unfinished job is not transferring now, or null when it is. */
-export function describeJobWait(job: TransferJob): string | null {
-  if (job.state === 'paused') return PAUSE_TEXT[job.pauseReason ?? 'user'];
+export function describeIdleReason(job: TransferJob): string | null {
+  if (job.isUndoing) return job.pauseReason ? 'Undo continues when connected' : 'Undoing…';
+  if (job.pauseReason) return PAUSE_TEXT[job.pauseReason];
   if (job.state === 'queued') return 'Waiting to start';
   return job.isScanning ? 'Getting ready…' : null;
 }
@@ -103,10 +91,9 @@ export function describeRemainingTime({ bytesPerSecond, bytesDone, bytesTotal }:
 
 /** The line below a job's title: its progress while it is active, and its result afterwards. */
 export function describeJobStatus(job: TransferJob, { includesSpeed = true } = {}): string {
-  if (job.isUndoing) return 'Undoing…';
   if (!isJobActive(job)) return describeJobResult(job);
   return (
-    describeJobWait(job) ??
+    describeIdleReason(job) ??
     joinDetails(describeJobAmount(job), includesSpeed && describeJobSpeed(job), describeRemainingTime(job))
   );
 }
@@ -119,6 +106,7 @@ function describeJobResult(job: TransferJob): string {
   if (job.state === 'undone') return joinDetails(describeItems(job.sources), outcomeSummary);
   if (job.state === 'cancelled') return joinDetails('Cancelled', describeJobAmount(job));
   if (job.request.op === 'delete') return job.request.isPermanent ? 'Deleted forever' : 'Moved to the trash';
+  if (job.filesDone === 0) return outcomeSummary || 'No files';
 
   const fileCountText = formatCount(job.filesDone, job.bytesDone > 0 ? 'file' : 'item');
   return joinDetails(fileCountText, outcomeSummary || (job.bytesDone > 0 && formatByteSize(job.bytesDone)));
@@ -130,9 +118,8 @@ export function getUndoLabel(job: TransferJob): string {
     : 'Undo';
 }
 
-function wereAllSourcesSkipped({ sources, outcomes }: TransferJob): boolean {
-  const skippedPaths = new Set(outcomes.filter(({ kind }) => kind === 'skipped').map(({ path }) => path));
-  return sources.every(({ path }) => skippedPaths.has(path));
+function wasEverythingSkipped({ filesDone, outcomes }: TransferJob): boolean {
+  return filesDone === 0 && outcomes.some(({ kind }) => kind === 'skipped');
 }
 
 /** Null when the job failed as a whole. */

@@ -4,6 +4,7 @@ import { VolumeError } from '@/lib/volumes/VolumeError';
 
 import type { AppServices } from '../AppServices';
 import type { PaneId } from '../PaneState';
+import { highlightNewName } from './highlightNewName';
 import { refreshPanes } from './refreshPanes';
 
 /** Creates a directory in the pane's current directory, and highlights it. */
@@ -20,6 +21,6 @@ export async function createDirectoryInPane(
   if (await provider.stat({ path }, options))
     throw new VolumeError('alreadyExists', `An item exists at path=${path}`);
   await provider.createDirectory(path, options);
-  services.panes.updatePane(paneId, { highlightedKey: path });
+  highlightNewName(services, paneId, name);
   refreshPanes(services, (location) => isSameLocation(location, parent));
 }

@@ -1,20 +1,24 @@
+import type { FileItem } from '@/lib/files/FileItem';
+import { getParentLocation } from '@/lib/files/locations';
 import { listPathsFromRoot } from '@/lib/files/paths';
 import type { JobRequest, JobSecrets } from '@/lib/jobs/JobRequest';
+import { findFirstOutput, getJobDestination } from '@/lib/jobs/jobStates';
 import type { TransferJob } from '@/lib/jobs/TransferJob';
 import { describeJobTitle } from '@/lib/text/jobText';
 
 import type { AppServices } from '../AppServices';
 import type { ItemSelection } from '../ItemSelection';
 
-/** Starts a job on the active pane's selection, then closes its dialog and leaves selection mode. */
+/** Confirms the open dialog: starts its job, and leaves selection mode. */
 export function startSelectionJob(
   { jobQueue, overlays, panes }: AppServices,
   request: JobRequest,
   secrets?: JobSecrets,
 ): void {
-  jobQueue.enqueue(request, secrets);
-  overlays.closeOverlay();
-  panes.clearActiveSelection();
+  overlays.confirmOverlay(() => {
+    jobQueue.enqueue(request, secrets);
+    panes.clearActiveSelection();
+  });
 }
 
 /** A permanent delete always asks. A move to the trash asks unless the user has turned that off. */
@@ -23,7 +27,9 @@ export function requestDelete(services: AppServices, selection: ItemSelection): 
   if (isPermanent || services.settings.getState().confirmDelete) {
     services.overlays.openOverlay({ kind: 'delete', selection, isPermanent });
   } else {
-    startSelectionJob(services, { op: 'delete', sources: selection.items, isPermanent });
+    services.jobQueue.enqueue({ op: 'delete', sources: selection.items, isPermanent });
+    services.overlays.closeOverlay();
+    services.panes.clearActiveSelection();
   }
 }
 
@@ -71,4 +77,23 @@ export function undoJob({ jobQueue, messages, overlays }: AppServices, jobId: st
 
 export function requestRename({ overlays }: AppServices, selection: ItemSelection): void {
   overlays.openOverlay({ kind: selection.items.length === 1 ? 'rename' : 'batchRename', selection });
+}
+
+/** Makes an older version the latest one. The present latest version stays, as an older one. */
+export function restoreVersion({ jobQueue, panes }: AppServices, item: FileItem): void {
+  jobQueue.enqueue({
+    op: 'copy',
+    sources: [item],
+    destination: getParentLocation(item),
+    conflictPolicy: 'overwrite',
+  });
+  panes.clearActiveSelection();
+}
+
+export function revealJobOutput({ overlays, panes }: AppServices, job: TransferJob): void {
+  const { activePaneId } = panes.getState();
+  const output = findFirstOutput(job);
+  overlays.closeOverlay();
+  if (output) panes.revealItem(activePaneId, output);
+  else panes.openDirectory(activePaneId, getJobDestination(job));
 }

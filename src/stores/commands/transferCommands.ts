@@ -1,8 +1,11 @@
-import { pickLocation } from '@/lib/files/locations';
+import { AccessibilityInfo } from 'react-native';
+
+import type { ErrorCode } from '@/lib/errors/describeError';
+import { type DirectoryLocation, type FileItem, isSameLocation } from '@/lib/files/FileItem';
+import { getParentLocation, pickLocation } from '@/lib/files/locations';
 import { isDestinationInsideSource } from '@/lib/jobs/isDestinationInsideSource';
 import type { TransferRequest } from '@/lib/jobs/JobRequest';
-import type { ErrorCode } from '@/lib/errors/describeError';
-import type { DirectoryLocation, FileItem } from '@/lib/files/FileItem';
+import { describeItems } from '@/lib/text/itemText';
 
 import type { AppServices } from '../AppServices';
 import type { ItemSelection } from '../ItemSelection';
@@ -10,7 +13,7 @@ import type { OverlayProps } from '../overlayStore';
 import { getOtherPaneId } from '../PaneState';
 
 /** Why `items` cannot go to `destination`, or null when they can. */
-export function findTransferRefusal(
+export function findTransferError(
   { volumes }: AppServices,
   items: FileItem[],
   destination: DirectoryLocation,
@@ -23,25 +26,35 @@ export function findTransferRefusal(
     : null;
 }
 
-/** Opens the transfer sheet, or shows why the destination is refused. A read-only source offers no move. */
+/** Opens the transfer sheet with the operations that are possible, or shows why none is. */
 export function requestTransfer(services: AppServices, transfer: OverlayProps['transfer']): void {
-  const { items } = transfer.selection;
-  const isSourceWritable = services.volumes.findVolume(items[0].volumeId)?.writable;
-  const operations = transfer.operations.filter((op) => op === 'copy' || isSourceWritable);
-  const refusal =
-    operations.length > 0 ? findTransferRefusal(services, items, transfer.destination) : 'readOnly';
+  const { selection, destination } = transfer;
+  const moveError = findMoveError(services, selection.items[0], destination);
+  const operations = transfer.operations.filter((op) => op === 'copy' || moveError === null);
+  const errorCode =
+    operations.length > 0 ? findTransferError(services, selection.items, destination) : moveError;
 
-  if (refusal) services.messages.showErrorCode(refusal);
+  if (errorCode) services.messages.showErrorCode(errorCode);
   else services.overlays.openOverlay({ kind: 'transfer', ...transfer, operations });
 }
 
-export function putOnClipboard(
+function findMoveError(
+  { volumes }: AppServices,
+  item: FileItem,
+  destination: DirectoryLocation,
+): ErrorCode | null {
+  if (!volumes.findVolume(item.volumeId)?.writable) return 'readOnly';
+  return isSameLocation(getParentLocation(item), destination) ? 'alreadyInDestination' : null;
+}
+
+export function setClipboardSelection(
   { clipboard, panes }: AppServices,
   selection: ItemSelection,
   op: TransferRequest['op'],
 ): void {
   clipboard.setContent(op, selection);
   panes.clearActiveSelection();
+  AccessibilityInfo.announceForAccessibility(`${describeItems(selection.items)} ready to paste`);
 }
 
 /** Copied items can be pasted again. Cut items leave the clipboard when their move starts. */

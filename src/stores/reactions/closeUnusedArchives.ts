@@ -6,8 +6,9 @@ import { getRemainingUndoMs, UNDO_WINDOW_SECONDS } from '@/lib/jobs/undoWindow';
 
 import type { AppServices } from '../AppServices';
 import { isArchiveVolumeId } from '../archiveVolumes';
+import { popLocation } from '../PaneState';
 
-/** Closes a browsed archive once no pane, clipboard or job needs it. */
+/** Closes a browsed archive once no pane shows it or would go back to it, and no clipboard or job needs it. */
 export function closeUnusedArchives({
   archiveVolumes,
   clipboard,
@@ -19,7 +20,9 @@ export function closeUnusedArchives({
 
   function isInUse(volumeId: string): boolean {
     return (
-      Object.values(panes.getState().panes).some((pane) => pane.volumeId === volumeId) ||
+      Object.values(panes.getState().panes).some(
+        (pane) => pane.volumeId === volumeId || popLocation(pane)?.volumeId === volumeId,
+      ) ||
       clipboard.getState().content?.selection.items[0].volumeId === volumeId ||
       archiveVolumes.hasOpenNestedArchive(volumeId) ||
       jobQueue.getJobs().some((job) => canStillRun(job) && getVolumeIds(job.request).includes(volumeId))

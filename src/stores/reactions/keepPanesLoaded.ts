@@ -1,6 +1,7 @@
 import { type DirectoryLocation, isSameLocation } from '@/lib/files/FileItem';
 import { getVolumeIds } from '@/lib/jobs/describeRequest';
-import { subscribeToEndedJobs } from '@/lib/jobs/jobStates';
+import type { JobRequest } from '@/lib/jobs/JobRequest';
+import { getJobDestination, subscribeToEndedJobs } from '@/lib/jobs/jobStates';
 
 import type { AppServices } from '../AppServices';
 import { refreshPanes, refreshRemotePanes } from '../commands/refreshPanes';
@@ -28,5 +29,18 @@ export function keepPanesLoaded(services: AppServices): void {
   platform.network.subscribe(() => refreshRemotePanes(services));
   subscribeToEndedJobs(jobQueue, (job) => {
     refreshPanes(services, ({ volumeId }) => getVolumeIds(job.request).includes(volumeId));
+  });
+  refreshAfterFirstFile(services);
+}
+
+/** Shows the directory that a long job is filling, without reloading the pane on each progress update. */
+function refreshAfterFirstFile(services: AppServices): void {
+  const refreshedRequests = new WeakSet<JobRequest>();
+  services.jobQueue.subscribe(() => {
+    for (const job of services.jobQueue.getJobs()) {
+      if (job.state !== 'running' || job.filesDone === 0 || refreshedRequests.has(job.request)) continue;
+      refreshedRequests.add(job.request);
+      refreshPanes(services, (location) => isSameLocation(location, getJobDestination(job)));
+    }
   });
 }

@@ -1,6 +1,6 @@
-import { isJobActive } from '@/lib/jobs/jobStates';
+import { getJobProgress, isJobActive } from '@/lib/jobs/jobStates';
 import type { TransferJob } from '@/lib/jobs/TransferJob';
-import { describeJobHeadline, describeJobStatus, getJobProgress } from '@/lib/text/jobText';
+import { describeJobHeadline, describeJobStatus } from '@/lib/text/jobText';
 import { formatCount, joinDetails } from '@/lib/text/quantities';
 
 import type { AppServices } from '../AppServices';

@@ -5,13 +5,11 @@ import Animated, { useSharedValue, withDelay, withTiming } from 'react-native-re
 import { MOTION_DURATION_MS, RADII } from '@/constants/layout';
 import { useColors } from '@/hooks/useColors';
 
-import { columnStyles } from './columnStyles';
-
 const NAME_WIDTHS = ['48%', '66%', '38%', '58%', '44%'] as const;
 /** A listing that arrives sooner shows no flash of placeholder rows. */
 const APPEAR_DELAY_MS = 150;
 
-export function PaneSkeleton(): ReactElement {
+export function ListSkeleton(): ReactElement {
   const fill = { backgroundColor: useColors().surfaceVariant };
   const opacity = useSharedValue(0);
 
@@ -22,7 +20,7 @@ export function PaneSkeleton(): ReactElement {
   return (
     <Animated.View accessible role="progressbar" aria-label="Loading" style={[styles.skeleton, { opacity }]}>
       {NAME_WIDTHS.map((width) => (
-        <View key={width} style={[columnStyles.row, styles.row]}>
+        <View key={width} style={styles.row}>
           <View style={[styles.icon, fill]} />
           <View style={styles.lines}>
             <View style={[styles.line, fill, { width }]} />
@@ -36,7 +34,7 @@ export function PaneSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   skeleton: { flex: 1, overflow: 'hidden' },
-  row: { height: 56 },
+  row: { height: 56, flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 12 },
   icon: { width: 36, height: 36, margin: 2, borderRadius: RADII.tag },
   lines: { flex: 1, gap: 8 },
   line: { height: 12, borderRadius: RADII.pill },

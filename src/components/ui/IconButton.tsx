@@ -7,7 +7,7 @@ import { MIN_TOUCH_TARGET, RADII } from '@/constants/layout';
 
 import { Icon, type IconName } from './Icon';
 
-interface IconActionProps {
+interface IconButtonProps {
   icon: IconName;
   label: string;
   color?: ColorRole;
@@ -15,13 +15,13 @@ interface IconActionProps {
   onPress(): void;
 }
 
-export function IconAction({
+export function IconButton({
   icon,
   label,
   color = 'onSurface',
   isDisabled = false,
   onPress,
-}: IconActionProps): ReactElement {
+}: IconButtonProps): ReactElement {
   return (
     <TouchableRipple
       borderless
