@@ -35,7 +35,7 @@ export const assertNoContentLost: Invariant = (trial, _, scenario) => {
     (path) => !mayBeReplaced(path, scenario) && !mayBeDeleted(path, scenario),
   );
   expect(listContents(trial.unrepaired)).toEqual(expect.arrayContaining(expectedContents));
-  for (const snapshot of [trial.settled, trial.final, trial.undone]) {
+  for (const snapshot of [trial.recovered, trial.final, trial.undone]) {
     const visibleContents = listContents(
       snapshot,
       (path) => !isTemporary(path) && !isOutsideTrashIndex(path),
@@ -48,7 +48,7 @@ export const assertOldOrNewContent: Invariant = (trial, _, scenario) => {
   const newContents = listContents(trial.initial, (path) => path.includes(':/from/'));
   for (const [path, [oldContent]] of Object.entries(trial.initial)) {
     if (oldContent === undefined || !mayBeReplaced(path, scenario)) continue;
-    for (const snapshot of [trial.settled, trial.final, trial.undone]) {
+    for (const snapshot of [trial.recovered, trial.final, trial.undone]) {
       expect([oldContent, ...newContents]).toContain(snapshot[path]?.[0]);
     }
   }
@@ -56,7 +56,7 @@ export const assertOldOrNewContent: Invariant = (trial, _, scenario) => {
 
 export const assertNoPartialFile: Invariant = (trial, reference) => {
   const wholeContents = new Set([...listContents(trial.initial), ...listContents(reference.final)]);
-  for (const snapshot of [trial.settled, trial.final]) {
+  for (const snapshot of [trial.recovered, trial.final]) {
     expect(listContents(snapshot).filter((content) => !wholeContents.has(content))).toEqual([]);
   }
   const finalNameContents = listContents(trial.unrepaired, (path) => !isTemporary(path));
@@ -64,7 +64,7 @@ export const assertNoPartialFile: Invariant = (trial, reference) => {
 };
 
 export const assertNoTemporaryFile: Invariant = (trial) => {
-  const paths = [trial.settled, trial.final, trial.undone].flatMap(Object.keys);
+  const paths = [trial.recovered, trial.final, trial.undone].flatMap(Object.keys);
   expect([
     ...paths.filter((path) => isTemporary(path) || isOutsideTrashIndex(path)),
     ...trial.journalNames,

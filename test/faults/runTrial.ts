@@ -16,10 +16,10 @@ export interface Trial {
   callSites: CallSite[];
   /** Before the job. For an undo, before the job that is undone. */
   initial: Snapshot;
-  /** At the instant of process death, if there was one, and else the same as `settled`. */
+  /** At the instant of process death, if there was one, and else the same as `recovered`. */
   unrepaired: Snapshot;
   /** When the job had ended, or start-up had repaired it. */
-  settled: Snapshot;
+  recovered: Snapshot;
   /** After the user's next step: Resume, Try again or Cancel. */
   final: Snapshot;
   /** After undoing the job, where that is possible. */
@@ -70,7 +70,7 @@ export async function runTrial(scenario: Scenario, fault?: Fault): Promise<Trial
 
   const unrepaired = await takeSnapshot(volumes, harness);
   if (!harness.isProcessAlive) await harness.restart();
-  const settled = await takeSnapshot(volumes, harness);
+  const recovered = await takeSnapshot(volumes, harness);
 
   const wasRetried = harness.queue.getJobs().some(({ state }) => state === 'failed');
   issueRecoveryCommand(harness, fault);
@@ -91,7 +91,7 @@ export async function runTrial(scenario: Scenario, fault?: Fault): Promise<Trial
     callSites: fault ? [] : callSites,
     initial,
     unrepaired,
-    settled,
+    recovered,
     final,
     undone,
     isComplete,

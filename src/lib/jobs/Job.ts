@@ -69,11 +69,13 @@ export class Job {
     const jobParts = { control, journal, progress, reservations, secrets };
     const result = await runAndCleanUp(runRequest, jobParts, this.services, journalReady);
     clearTimeout(this.progressTimer);
-    const { bytesTotal, filesTotal } = progress.counters;
+    const summary = summarizeResults(journal, progress.outcomes);
+    // These two count work that a failure or a cancel can roll back.
+    const isRolledBack = ['zip', 'extract'].includes(this.snapshot.op) && summary.createdPaths.length === 0;
     this.finish({
       ...progress.counters,
-      ...(result.state === 'done' && { bytesDone: bytesTotal, filesDone: filesTotal }),
-      ...summarizeResults(journal, progress.outcomes),
+      ...(isRolledBack && { bytesDone: 0, filesDone: 0 }),
+      ...summary,
       ...result,
       skippedUnsafe: progress.skippedUnsafe,
       finishedAt: Date.now(),

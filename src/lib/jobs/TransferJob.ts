@@ -37,6 +37,7 @@ export interface TransferJob {
   bytesTotal: number;
   bytesDone: number;
   filesTotal: number;
+  /** Counts no skipped, failed or aborted file. */
   filesDone: number;
   currentFileName: string | null;
   /** A recent average, or null before there is one. */

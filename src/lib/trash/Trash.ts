@@ -29,10 +29,10 @@ export interface TrashStore extends Trash {
   hasEntry(entryId: string): Promise<boolean>;
   /** Keeps `purgeExpired` away from entries that the user has asked to restore, until the process ends. */
   exemptFromPurge(entries: TrashEntry[]): void;
-  /** Creates the entry's record and empty container. `synchronize` leaves them alone until `settleEntry`. */
+  /** Creates the entry's record and empty container. `synchronize` leaves them alone until `reconcileEntry`. */
   prepareEntry(provider: VolumeProvider, entry: TrashEntry): Promise<void>;
   /** Indexes the entry when its item is in the trash. Otherwise removes the entry, its container and its record. */
-  settleEntry(provider: VolumeProvider, entry: TrashEntry): Promise<void>;
-  /** Notifies the subscribers and stores the changes made by `settleEntry`. */
+  reconcileEntry(provider: VolumeProvider, entry: TrashEntry): Promise<void>;
+  /** Notifies the subscribers and stores the changes made by `reconcileEntry`. */
   saveIndex(): Promise<void>;
 }

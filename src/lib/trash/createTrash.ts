@@ -91,7 +91,7 @@ export function createTrash({ getProvider, keyValueStore }: TrashDependencies): 
       await createEntryFiles(provider, entry);
     },
 
-    async settleEntry(provider, entry) {
+    async reconcileEntry(provider, entry) {
       await index.load();
       pendingIds.delete(entry.id);
       await reconcileEntry(provider, index, entry);

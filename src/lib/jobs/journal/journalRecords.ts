@@ -67,7 +67,7 @@ const trashRecordSchema = z.object({
   key: z.string(),
   entry: trashEntrySchema,
   /** In the state `copying`, the original is whole and the trash holds only a copy. */
-  state: z.enum(['moving', 'copying', 'settled']),
+  state: z.enum(['moving', 'copying', 'reconciled']),
 });
 
 /** The job has deleted this source. An item now at its path is a new one, which the user never selected. */

@@ -61,6 +61,17 @@ export async function planRenames(
   return records;
 }
 
+/** The first item of a cycle takes two steps. */
+export function countItems({ steps, isCycle }: RenameRecord): number {
+  return isCycle ? steps.length - 1 : steps.length;
+}
+
+/** An unfinished cycle counts as 0, because it can be reverted. */
+export function countRenamedItems(record: RenameRecord): number {
+  if (record.doneCount === record.steps.length) return countItems(record);
+  return record.isCycle ? 0 : record.doneCount;
+}
+
 /** The versions of one key that get the same new name are one rename. */
 function mergeVersions(renames: Rename[]): Rename[] {
   const groups = groupBy(renames, ({ item, newName }) => joinPath(item.path, newName));

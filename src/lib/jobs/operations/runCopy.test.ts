@@ -37,6 +37,15 @@ describe('copy', () => {
     expect(await readTextTree(destination)).toEqual(tree);
   });
 
+  it('copies a user’s file that has the extension of temporary files', async () => {
+    const tree = { '/x/notes.bifold-tmp': 'notes' };
+    const destination = await createVolume('phone');
+
+    await runCopyJob({ source: await createVolume('phone', tree), destination });
+
+    expect(await readTextTree(destination)).toEqual(tree);
+  });
+
   it('reports its totals and only the paths that it created', async () => {
     const source = await createVolume('phone', { '/x/new.txt': '123', '/x/old.txt': '45' });
     const destination = await createVolume('phone', { '/x/old.txt': 'old' });

@@ -21,7 +21,7 @@ import { DestinationDirectory } from '../write/DestinationDirectory';
 /** Bounds the empty containers that a cancel has to remove. */
 const BATCH_ITEM_COUNT = 50;
 
-/** The entries reach the trash's index when the journal is settled. */
+/** The entries reach the trash's index when the journal is recovered. */
 export async function runMoveToTrash(context: OperationContext, request: DeleteRequest): Promise<void> {
   const provider = context.getProvider(getDestination(request).volumeId);
   const sources = await findRemainingSources(context, request.sources);

@@ -15,10 +15,12 @@ export async function runPermanentDelete(
 ): Promise<void> {
   context.progress.addTotals(sources.length, 0);
   for (const source of sources) {
-    await context.tasks.startTask(async () => {
-      await runItem(context, source, () => deleteItem(context, source));
-      context.progress.addDone(1, 0);
-    });
+    await context.tasks.startTask(() =>
+      runItem(context, source, async () => {
+        await deleteItem(context, source);
+        context.progress.addDone(1, 0);
+      }),
+    );
   }
 }
 

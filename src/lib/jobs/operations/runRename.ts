@@ -13,7 +13,7 @@ import { getReference, reportItemError } from '../runItem';
 import { copyItems } from '../transfer/copyItems';
 import { createTransfer } from '../transfer/Transfer';
 import { openDestination } from '../write/openDirectories';
-import { planRenames } from './planRenames';
+import { countItems, countRenamedItems, planRenames } from './planRenames';
 
 export async function runRename(context: OperationContext, request: RenameRequest): Promise<void> {
   const provider = context.getProvider(getDestination(request).volumeId);
@@ -29,7 +29,10 @@ export async function runRename(context: OperationContext, request: RenameReques
     context.control.waitUntilRunnable(),
   );
   const records = plannedRecords.map((record) => context.journal.findRecord('rename', record.key) ?? record);
-  for (const { steps, doneCount } of records) context.progress.addTotals(steps.length - doneCount, 0);
+  for (const record of records) {
+    context.progress.addTotals(countItems(record), 0);
+    context.progress.addDone(countRenamedItems(record), 0);
+  }
   // The fallback is concurrent itself.
   const mayFallBackToCopy = renames.some(({ item }) => item.isDir || item.versionTag);
   const concurrency = mayFallBackToCopy ? 1 : provider.traits.maxConcurrency;
@@ -46,10 +49,11 @@ async function runSequence(
     for (const step of record.steps.slice(record.doneCount)) {
       context.progress.setCurrentFile(getBaseName(step.source.path));
       if (!(await runStep(context, provider, record, step))) return;
+      const previousCount = countRenamedItems(record);
       await context.journal.saveRecord(record, { doneCount: record.doneCount + 1, isStepUncertain: false });
       context.mediaScans.addPath(provider, step.from.path);
       context.mediaScans.addPath(provider, step.toPath);
-      context.progress.addDone(1, 0);
+      context.progress.addDone(countRenamedItems(record) - previousCount, 0);
     }
   } catch (error) {
     const failedSteps = record.steps.slice(record.isCycle ? 1 : record.doneCount);

@@ -12,7 +12,7 @@ import { createTransfer, type Transfer } from '../transfer/Transfer';
 import type { DestinationDirectory } from '../write/DestinationDirectory';
 import { openDestination, openDirectoryPath } from '../write/openDirectories';
 
-/** The entries leave the trash's index when the journal is settled. */
+/** The entries leave the trash's index when the journal is recovered. */
 export async function runRestore(context: OperationContext, request: RestoreRequest): Promise<void> {
   const { volumeId } = getDestination(request);
   // Shallowest first, so that a directory is back before an item that was deleted from it.

@@ -3,8 +3,8 @@ import { isConnectivityError, VolumeError } from '@/lib/volumes/VolumeError';
 import type { JobDependencies } from '../JobDependencies';
 import type { Journal } from '../journal/Journal';
 import { MAX_PROBE_DELAY_MS } from '../runtime/ReachabilityProbe';
-import { settleJournal } from './settleJournal';
-import { isWriteSettled } from './settleWrite';
+import { recoverJournal } from './recoverJournal';
+import { isWriteResolved } from './recoverWrite';
 
 /** How long the user waits for a cleanup. A slower one goes on in the background. */
 export const CLEANUP_TIMEOUT_MS = 3000;
@@ -12,7 +12,7 @@ export const CLEANUP_TIMEOUT_MS = 3000;
 const MAX_JOURNAL_AGE_MS = 90 * 24 * 60 * 60 * 1000;
 
 /**
- * Settles the journals of jobs that are not running, and deletes those of jobs that have ended. A journal whose
+ * Recovers the journals of jobs that are not running, and deletes those of jobs that have ended. A journal whose
  * volume does not answer stays queued, and stays on disk for the next start-up.
  */
 export class CleanupQueue {
@@ -25,7 +25,7 @@ export class CleanupQueue {
   /** Resolves after one attempt, whatever its result. */
   cleanUp(journal: Journal): Promise<void> {
     this.waitingJournals.delete(journal);
-    const attempt = this.settleAndDelete(journal)
+    const attempt = this.recoverAndDelete(journal)
       .catch((error: unknown) => this.postpone(journal, error))
       .finally(() => this.runningAttempts.delete(journal));
     this.runningAttempts.set(journal, attempt);
@@ -44,9 +44,9 @@ export class CleanupQueue {
     if (this.waitingJournals.size === 0) clearTimeout(this.retryTimer);
   }
 
-  private async settleAndDelete(journal: Journal): Promise<void> {
+  private async recoverAndDelete(journal: Journal): Promise<void> {
     const { getProvider, network, trash } = this.dependencies;
-    await settleJournal(journal, {
+    await recoverJournal(journal, {
       trash,
       getProvider(volumeId) {
         const provider = getProvider(volumeId);
@@ -73,5 +73,5 @@ export class CleanupQueue {
 function isJournalExpired(journal: Journal): boolean {
   const { hasEnded, createdAt } = journal.header;
   if (!hasEnded || Date.now() - createdAt <= MAX_JOURNAL_AGE_MS) return false;
-  return journal.getRecords('write').every((record) => !record.backupPath || isWriteSettled(record));
+  return journal.getRecords('write').every((record) => !record.backupPath || isWriteResolved(record));
 }

@@ -8,7 +8,7 @@ export type ProgressCounters = Pick<
 export interface FileProgress {
   /** Also makes this the current file. The count goes back down when the file restarts. */
   setByteCount(byteCount: number): void;
-  /** Counts the whole file as done, whether it was written, skipped or failed. */
+  /** Counts the whole file as done. After a failure, the caller sets the count to 0 instead. */
   finish(): void;
 }
 

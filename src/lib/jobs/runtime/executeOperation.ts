@@ -2,8 +2,9 @@ import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
 
 import { getDestination, getVolumeIds } from '../describeRequest';
 import type { JobDependencies } from '../JobDependencies';
+import type { WriteRecord } from '../journal/journalRecords';
 import type { OperationContext } from '../OperationContext';
-import { settleJournal } from '../recovery/settleJournal';
+import { recoverJournal } from '../recovery/recoverJournal';
 import { ignoreItemError } from '../runItem';
 import { createWriteLimiter } from '../write/createWriteLimiter';
 import { createJobProvider } from './createJobProvider';
@@ -31,7 +32,7 @@ export async function executeOperation(
       await prepareRun(context);
       await operation(context).finally(() => context.tasks.drain());
       // The cleanup after the job tries again what fails here.
-      return await settleJournal(journal, context).catch(ignoreItemError);
+      return await recoverJournal(journal, context).catch(ignoreItemError);
     } catch (error) {
       control.pauseOrRethrow(
         error,
@@ -72,10 +73,20 @@ function createContext(
 async function prepareRun(context: OperationContext): Promise<void> {
   const { journal, control, progress, reservations } = context;
   progress.reset();
-  await settleJournal(journal, context);
+  await recoverJournal(journal, context);
   const provider = context.getProvider(getDestination(journal.header.request).volumeId);
-  for (const { path, key, state } of journal.getDestinationRecords()) {
-    if (state !== 'discarded') reservations.reservePath(provider, path, key);
+  for (const record of journal.getDestinationRecords()) {
+    if (record.state !== 'discarded') reservations.reservePath(provider, record.path, record.key);
+    if (record.type === 'write') countIfMoved(context, record);
     await control.waitUntilRunnable();
   }
+}
+
+/** No scan finds a source that an earlier run has moved. */
+function countIfMoved({ journal, progress }: OperationContext, record: WriteRecord): void {
+  const isRename = record.method === 'rename';
+  if (record.state !== 'committed' || !(isRename || journal.findRecord('deletion', record.key))) return;
+  const byteCount = isRename ? 0 : (record.expectedSize ?? 0);
+  progress.addTotals(1, byteCount);
+  progress.addDone(1, byteCount);
 }

@@ -3,7 +3,7 @@ import { createByteContent } from '@/lib/volumes/chunks';
 import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
 
 import type { OperationContext } from '../OperationContext';
-import { settleWrite } from '../recovery/settleWrite';
+import { recoverWrite } from '../recovery/recoverWrite';
 import { getReference } from '../runItem';
 import type { DestinationDirectory } from '../write/DestinationDirectory';
 import { createTemporaryPath, createWriteRecord } from '../write/writeRecords';
@@ -66,7 +66,7 @@ export class AliasGuard {
       await directory.provider.write(path, createByteContent(new Uint8Array()));
       return (await this.sourceProvider.stat({ path: joinPath(sourcePath, getBaseName(path)) })) !== null;
     } finally {
-      await settleWrite(directory.provider, journal, record);
+      await recoverWrite(directory.provider, journal, record);
     }
   }
 }

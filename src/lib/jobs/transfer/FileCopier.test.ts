@@ -122,3 +122,34 @@ describe('versions of one key', () => {
     expect(await readVersions(source)).toEqual(['v3', 'v1']);
   });
 });
+
+describe('an older version that overwrites its own key', () => {
+  async function restoreOldestVersion(bucket) {
+    const sources = (await bucket.list('/x')).slice(-1);
+    await runCopyJob({
+      source: bucket,
+      destination: bucket,
+      sources,
+      destinationPath: '/x',
+      conflictPolicy: 'overwrite',
+    });
+  }
+
+  it('becomes the latest version', async () => {
+    const bucket = await createBucketWithVersions();
+
+    await restoreOldestVersion(bucket);
+
+    expect(await readTextTree(bucket)).toEqual({ '/x/a.txt': 'v1' });
+    expect(await readVersions(bucket)).toEqual(['v1', 'v3', 'v2', 'v1']);
+  });
+
+  it('gets a keep-both name while versioning is suspended', async () => {
+    const bucket = await createBucketWithVersions();
+    bucket.isVersioningEnabled = async () => false;
+
+    await restoreOldestVersion(bucket);
+
+    expect(await readTextTree(bucket)).toEqual({ '/x/a.txt': 'v3', '/x/a (2).txt': 'v1' });
+  });
+});

@@ -24,7 +24,8 @@ export async function copyFile(
   const { nextPauseSignal } = context.control;
   const progress = context.progress.trackFile(transfer.source.name, transfer.source.size);
 
-  async function copyRevision(item: FileItem, restartCount: number): Promise<void> {
+  /** Resolves to null when the conflict policy skips the file. */
+  async function copyRevision(item: FileItem, restartCount: number): Promise<WriteRecord | null> {
     let record: WriteRecord | null;
     try {
       record = await writeFile(context, {
@@ -44,20 +45,25 @@ export async function copyFile(
       if (!changedItem) throw error;
       return copyRevision(changedItem, restartCount + 1);
     }
-    if (!record || !deletesSources) return;
+    if (!record || !deletesSources) return record;
     await deleteSource(context, item, async () => {
       if (nextPauseSignal.aborted) await assertCopyIntact(transfer, record);
     });
+    return record;
   }
 
   try {
-    await copyRevision(transfer.source, 0);
+    if (await copyRevision(transfer.source, 0)) {
+      progress.finish();
+    } else {
+      progress.setByteCount(0);
+      context.progress.addTotals(-1, -transfer.source.size);
+    }
     return true;
   } catch (error) {
+    progress.setByteCount(0);
     reportItemError(context, transfer.source, error);
     return false;
-  } finally {
-    progress.finish();
   }
 }
 

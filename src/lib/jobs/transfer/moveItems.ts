@@ -24,6 +24,7 @@ export async function moveItems(
       return;
     }
     const target = reserveTarget(context, transfer);
+    if (!target || target.existingItem?.isDir) context.progress.addTotals(-1, 0);
     if (!target) return;
     if (target.existingItem?.isDir) return mergeDirectory(transfer);
 

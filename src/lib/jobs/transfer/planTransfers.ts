@@ -35,7 +35,7 @@ export async function planTransfers(
         reason: 'alreadyInDestination',
       });
     } else {
-      protectSource(context, transfer);
+      if (!(await isVersionRestore(transfer))) protectSource(context, transfer);
       transfers.push(transfer);
     }
   }
@@ -61,6 +61,13 @@ function isOwnDestination({ source, directory }: Transfer): boolean {
   const { volumeId, traits } = directory.provider;
   const targetKey = getComparisonKey(joinPath(directory.path, source.name), traits);
   return source.volumeId === volumeId && targetKey === getComparisonKey(source.path, traits);
+}
+
+/** An older version may overwrite its own key where the replaced content stays as a version. */
+async function isVersionRestore(transfer: Transfer): Promise<boolean> {
+  const { source, conflictPolicy, directory } = transfer;
+  if (source.versionTag !== 'older' || conflictPolicy !== 'overwrite') return false;
+  return isOwnDestination(transfer) && (await directory.provider.isVersioningEnabled?.()) === true;
 }
 
 /** Makes the job keep both where it would otherwise overwrite, or merge into, its own source. */

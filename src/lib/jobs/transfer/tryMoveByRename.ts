@@ -1,7 +1,7 @@
 import { hasVolumeErrorCode } from '@/lib/volumes/VolumeError';
 
 import type { OperationContext } from '../OperationContext';
-import { settleWrite } from '../recovery/settleWrite';
+import { recoverWrite } from '../recovery/recoverWrite';
 import { renameIntoPlace } from '../write/renameIntoPlace';
 import type { Target } from '../write/reserveTarget';
 import { createWriteRecord } from '../write/writeRecords';
@@ -26,7 +26,7 @@ export async function tryMoveByRename(
   try {
     await renameIntoPlace(context, request, target, record, source);
   } catch (error) {
-    await settleWrite(directory.provider, context.journal, record);
+    await recoverWrite(directory.provider, context.journal, record);
     if (hasVolumeErrorCode(error, 'unsupported')) return 'unsupported';
     if (record.state !== 'committed') throw error;
   }

@@ -6,13 +6,13 @@ import type { VolumeProvider, WriteResult } from '@/lib/volumes/VolumeProvider';
 
 import type { WriteRecord } from '../journal/journalRecords';
 import type { OperationContext } from '../OperationContext';
-import { settleWrite } from '../recovery/settleWrite';
+import { recoverWrite } from '../recovery/recoverWrite';
 import { refreshTarget, reserveAfterCollision, type Target, type TargetRequest } from './reserveTarget';
 import { createTemporaryPath, getTargetFields } from './writeRecords';
 
 /**
  * Gives the complete `stagedItem` its final name and commits `record`. Resolves to null when the name turns out
- * to be taken and the policy skips the item. After a rejection, the caller settles the record.
+ * to be taken and the policy skips the item. After a rejection, the caller recovers the record.
  */
 export async function renameIntoPlace(
   context: OperationContext,
@@ -26,7 +26,7 @@ export async function renameIntoPlace(
 
   async function changeTarget(nextTarget: Target | null): Promise<WriteRecord | null> {
     if (!nextTarget) {
-      await settleWrite(provider, journal, record);
+      await recoverWrite(provider, journal, record);
       return null;
     }
     await journal.saveRecord(record, getTargetFields(nextTarget));

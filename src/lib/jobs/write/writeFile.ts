@@ -4,7 +4,7 @@ import { isConnectivityError, VolumeError } from '@/lib/volumes/VolumeError';
 
 import type { WriteRecord } from '../journal/journalRecords';
 import type { OperationContext } from '../OperationContext';
-import { isWriteSettled, settleWrite } from '../recovery/settleWrite';
+import { isWriteResolved, recoverWrite } from '../recovery/recoverWrite';
 import { ignoreItemError } from '../runItem';
 import type { FileWrite } from './FileWrite';
 import { isCommitIntact } from './isCommitIntact';
@@ -20,13 +20,13 @@ import { createTemporaryPath, createWriteRecord } from './writeRecords';
  */
 export async function writeFile(context: OperationContext, file: FileWrite): Promise<WriteRecord | null> {
   const earlierRecord = context.journal.findRecord('write', file.key);
-  if (earlierRecord?.state !== 'committed') return writeUntilSettled(context, file);
+  if (earlierRecord?.state !== 'committed') return writeWithRetries(context, file);
   if (await isCommitIntact(file, earlierRecord)) return earlierRecord;
   // The source or the earlier copy has changed since, so that copy may be the only one of its content.
-  return writeUntilSettled(context, { ...file, conflictPolicy: 'keepBoth' });
+  return writeWithRetries(context, { ...file, conflictPolicy: 'keepBoth' });
 }
 
-async function writeUntilSettled(context: OperationContext, file: FileWrite): Promise<WriteRecord | null> {
+async function writeWithRetries(context: OperationContext, file: FileWrite): Promise<WriteRecord | null> {
   let target = file.previousVersion
     ? { path: file.previousVersion.path, existingItem: null, renameReason: null }
     : reserveTarget(context, file);
@@ -35,13 +35,13 @@ async function writeUntilSettled(context: OperationContext, file: FileWrite): Pr
     try {
       return await attemptWrite(context, file, target, record);
     } catch (error) {
-      await settleWrite(file.directory.provider, context.journal, record).catch(ignoreItemError);
+      await recoverWrite(file.directory.provider, context.journal, record).catch(ignoreItemError);
       if (await isCommitIntact(file, record)) return record;
 
-      // An unsettled record must stay in the journal for the cleanup, so no new attempt may replace it.
-      if (!isWriteSettled(record)) throw error;
+      // An unresolved record must stay in the journal for the cleanup, so no new attempt may replace it.
+      if (!isWriteResolved(record)) throw error;
       if (error instanceof PathOccupiedError) {
-        // `settleWrite` takes an occupant of the expected size for this write's own.
+        // `recoverWrite` takes an occupant of the expected size for this write's own.
         await context.journal.saveRecord(record, { state: 'discarded' });
         target = reserveAfterCollision(context, file, record.path, error.occupant);
       } else if (!file.isRepeatable || !isInterruption(error)) {

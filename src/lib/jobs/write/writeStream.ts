@@ -2,7 +2,7 @@ import { concatenateChunks, createByteContent } from '@/lib/volumes/chunks';
 import { VolumeError } from '@/lib/volumes/VolumeError';
 
 import type { OperationContext } from '../OperationContext';
-import { runItem } from '../runItem';
+import { reportItemError, runItem } from '../runItem';
 import type { FileWrite } from './FileWrite';
 import { writeFile } from './writeFile';
 
@@ -27,7 +27,7 @@ export async function writeStream(context: OperationContext, stream: StreamWrite
   if (size === null || size > MAX_BUFFERED_BYTE_COUNT) return writeUnbuffered(context, stream);
 
   const bytes = await runItem(context, stream.source, () => bufferChunks(stream, size));
-  if (!bytes) return stream.progress?.finish();
+  if (!bytes) return;
   const readChunks = () => createByteContent(bytes).chunks;
   await context.tasks.startTask(() => writeContent(context, stream, { readChunks, isRepeatable: true }));
 }
@@ -72,6 +72,11 @@ async function writeContent(
   content: Pick<FileWrite, 'readChunks' | 'isRepeatable'>,
 ): Promise<void> {
   const file: FileWrite = { ...stream, ...content, conflictPolicy: 'keepBoth' };
-  await runItem(context, stream.source, () => writeFile(context, file));
-  stream.progress?.finish();
+  try {
+    await writeFile(context, file);
+    stream.progress?.finish();
+  } catch (error) {
+    stream.progress?.setByteCount(0);
+    reportItemError(context, stream.source, error);
+  }
 }

@@ -4,12 +4,12 @@ import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
 import type { Journal } from '../journal/Journal';
 import type { RenameRecord } from '../journal/journalRecords';
 
-export function isRenameSettled(record: RenameRecord): boolean {
+export function isRenameResolved(record: RenameRecord): boolean {
   return !record.isStepUncertain && !needsRollback(record);
 }
 
 /** Finds out whether an interrupted step ran, and reverts an unfinished cycle to the original names. */
-export async function settleRename(
+export async function recoverRename(
   provider: VolumeProvider,
   journal: Journal,
   record: RenameRecord,

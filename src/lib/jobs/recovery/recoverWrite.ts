@@ -9,7 +9,7 @@ import type { WriteRecord } from '../journal/journalRecords';
 import { ignoreItemError } from '../runItem';
 import { isLargeFile } from '../write/createWriteLimiter';
 
-export function isWriteSettled({ state }: WriteRecord): boolean {
+export function isWriteResolved({ state }: WriteRecord): boolean {
   return state === 'committed' || state === 'discarded';
 }
 
@@ -17,12 +17,12 @@ export function isWriteSettled({ state }: WriteRecord): boolean {
  * Finds out how far an interrupted write got, and then either commits it or rolls it back. Both leave no
  * temporary file. It can itself be interrupted and repeated.
  */
-export async function settleWrite(
+export async function recoverWrite(
   provider: VolumeProvider,
   journal: Journal,
   record: WriteRecord,
 ): Promise<void> {
-  if (isWriteSettled(record)) return;
+  if (isWriteResolved(record)) return;
   if (record.method === 'atomic' && isLargeFile(record.expectedSize)) {
     await provider.abortIncompleteWrites?.(record.path).catch(ignoreItemError);
   }
