@@ -9,9 +9,14 @@ export interface SpoolBudget {
   remainingByteCount: number;
 }
 
+/** Each write to the origin-private file system sends a message to the browser process. */
+const WRITE_BUFFER_BYTE_COUNT = 64 * 1024;
+
 /** An append-only temporary file with synchronous access, which 7-Zip requires. */
 export class Spool implements ByteSource {
   size = 0;
+  private readonly writeBuffer = new Uint8Array(WRITE_BUFFER_BYTE_COUNT);
+  private writtenByteCount = 0;
 
   constructor(
     private readonly file: SpoolFile,
@@ -27,9 +32,12 @@ export class Spool implements ByteSource {
 
   append(bytes: Uint8Array): void {
     this.assertCapacity(bytes.length);
-    const writtenByteCount = this.writeAtEnd(bytes);
-    if (writtenByteCount !== bytes.length) {
-      throw new ArchiveError('spoolFull', `The spool accepted ${writtenByteCount} of ${bytes.length} bytes`);
+    const bufferedByteCount = this.size - this.writtenByteCount;
+    if (bufferedByteCount + bytes.length <= WRITE_BUFFER_BYTE_COUNT) {
+      this.writeBuffer.set(bytes, bufferedByteCount);
+    } else {
+      this.flushWriteBuffer();
+      this.writeToFile(bytes);
     }
     this.size += bytes.length;
     this.budget.remainingByteCount -= bytes.length;
@@ -44,6 +52,7 @@ export class Spool implements ByteSource {
 
   /** Returns the count of bytes read. */
   readInto(target: Uint8Array, byteOffset: number): number {
+    this.flushWriteBuffer();
     return this.file.read(target, { at: byteOffset });
   }
 
@@ -56,12 +65,21 @@ export class Spool implements ByteSource {
     return bytes;
   }
 
-  private writeAtEnd(bytes: Uint8Array): number {
+  private flushWriteBuffer(): void {
+    const bufferedByteCount = this.size - this.writtenByteCount;
+    if (bufferedByteCount > 0) this.writeToFile(this.writeBuffer.subarray(0, bufferedByteCount));
+  }
+
+  private writeToFile(bytes: Uint8Array): void {
+    let acceptedByteCount = 0;
     try {
-      return this.file.write(bytes, { at: this.size });
+      acceptedByteCount = this.file.write(bytes, { at: this.writtenByteCount });
     } catch (error) {
-      if (error instanceof Error && error.name === 'QuotaExceededError') return 0;
-      throw error;
+      if (!(error instanceof Error && error.name === 'QuotaExceededError')) throw error;
     }
+    if (acceptedByteCount !== bytes.length) {
+      throw new ArchiveError('spoolFull', `The spool accepted ${acceptedByteCount} of ${bytes.length} bytes`);
+    }
+    this.writtenByteCount += bytes.length;
   }
 }
