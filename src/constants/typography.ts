@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 /** On Android each weight is its own family, so no style sets `fontWeight`. */
 export const FONT_FAMILIES = {
@@ -10,7 +10,7 @@ export const FONT_FAMILIES = {
 
 const { regular, medium, semibold, bold } = FONT_FAMILIES;
 
-export const TEXT_STYLES = {
+export const TEXT_STYLES = StyleSheet.create({
   pageTitle: { fontFamily: bold, fontSize: 32, lineHeight: 38, letterSpacing: -0.6 },
   dialogTitle: { fontFamily: semibold, fontSize: 22, lineHeight: 28, letterSpacing: -0.2 },
   barTitle: { fontFamily: semibold, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
@@ -24,7 +24,7 @@ export const TEXT_STYLES = {
   note: { fontFamily: regular, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: medium, fontSize: 12, lineHeight: 16 },
   toolbar: { fontFamily: medium, fontSize: 11, lineHeight: 14 },
-} satisfies Record<string, TextStyle>;
+});
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 

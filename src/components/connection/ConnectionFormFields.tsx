@@ -102,8 +102,8 @@ export function ConnectionFormFields({
 const styles = StyleSheet.create({
   fields: { gap: 8, paddingHorizontal: 16, paddingTop: 4, paddingBottom: 16 },
   row: { flexDirection: 'row', gap: 8 },
-  kinds: { marginBottom: 8 },
-  kindTile: { flex: 1, paddingRight: 4 },
+  kinds: { flexWrap: 'wrap', marginBottom: 8 },
+  kindTile: { flexGrow: 1, minWidth: '48%', paddingRight: 4 },
   half: { flex: 1 },
   sectionTitle: { paddingTop: 12, paddingBottom: 0 },
 });

@@ -46,7 +46,7 @@ export function DetailActions({ selection }: { selection: ItemSelection }): Reac
   ];
 
   return (
-    <View style={styles.actions}>
+    <View role="toolbar" collapsable={false} style={styles.actions}>
       {actions.map((action) => (
         <ToolbarButton
           key={action.label}

@@ -19,12 +19,14 @@ import { getJobButtons } from './getJobButtons';
 import { JobIndicator } from './JobIndicator';
 
 const MIN_WINDOW_WIDTH_FOR_SPEED = 400;
+const MIN_SUMMARY_WIDTH = 180;
 
 export function JobStripRow({ job, guardPress }: { job: TransferJob; guardPress: PressGuard }): ReactElement {
   const services = useServices();
   const colors = useColors();
   const undoSecondCount = useUndoCountdown(job);
-  const includesSpeed = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_SPEED;
+  const { width, fontScale } = useWindowDimensions();
+  const includesSpeed = width / fontScale >= MIN_WINDOW_WIDTH_FOR_SPEED;
   const canUndo = undoSecondCount > 0;
   const headline = describeJobHeadline(job, services.volumes.getLabel);
   const status = canUndo
@@ -41,7 +43,11 @@ export function JobStripRow({ job, guardPress }: { job: TransferJob; guardPress:
         aria-label={`${headline}, ${status}`}
         accessibilityHint="Shows the job’s details"
         onPress={() => services.overlays.openOverlay({ kind: 'jobDetails', jobId: job.id })}
-        style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
+        style={({ pressed }) => [
+          styles.summary,
+          { flexBasis: MIN_SUMMARY_WIDTH * fontScale },
+          pressed && styles.pressed,
+        ]}
       >
         {canUndo ? (
           <ProgressRing progress={undoSecondCount / UNDO_WINDOW_SECONDS} icon="check" />
@@ -75,7 +81,7 @@ const styles = StyleSheet.create({
   },
   summary: {
     flexGrow: 1,
-    flexBasis: 180,
+    flexShrink: 1,
     minWidth: 0,
     minHeight: 56,
     flexDirection: 'row',

@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 8,
   },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

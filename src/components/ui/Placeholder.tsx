@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
@@ -27,13 +27,14 @@ export function Placeholder({
   children,
 }: PlaceholderProps): ReactElement {
   const [height, setHeight] = useState(Infinity);
+  const { fontScale } = useWindowDimensions();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
       contentContainerStyle={[styles.content, { paddingBottom: bottomInset + 4 }]}
     >
-      {height - bottomInset >= MIN_HEIGHT_FOR_ICON && (
+      {height - bottomInset >= MIN_HEIGHT_FOR_ICON * fontScale && (
         <View style={styles.icon}>
           <IconCircle icon={icon} size={64} />
         </View>
