@@ -9,6 +9,7 @@ import { detectFormat } from './detectFormat';
 import { type ByteSource, readChunks } from './io/ByteSource';
 import { createCachedSource } from './io/createCachedSource';
 import { createSevenZipReader } from './sevenZip/createSevenZipReader';
+import { TrailingDataError } from './sevenZip/ExtractionLog';
 import { openSevenZipArchive } from './sevenZip/openSevenZipArchive';
 import { createTarReader } from './tar/createTarReader';
 import { gunzipChunks } from './tar/gunzipChunks';
@@ -60,7 +61,14 @@ async function openSpooledStreamReader(
   context: ReaderContext,
 ): Promise<ArchiveReader> {
   const { decoder } = await openSevenZipArchive(source, format, context);
-  const content = await decoder.decodeAll();
+  const content = decoder.spool;
+  try {
+    await decoder.decodeAll();
+  } catch (error) {
+    // bsdtar pads what it writes to a pipe. If content is missing instead, the tar lacks its end marker.
+    if (!(error instanceof TrailingDataError && startsWithTarHeader(await readFirstBlock(content))))
+      throw error;
+  }
   if (!isTarContent(await readFirstBlock(content), context.name))
     return createSingleFileReader(content, context);
 

@@ -12,6 +12,11 @@ const ERROR_CODES: [pattern: RegExp, code: ArchiveErrorCode][] = [
   [/memory/i, 'dictionaryTooLarge'],
 ];
 
+const TRAILING_DATA_REASON = 'data after the end';
+
+/** Other bytes follow a complete compressed stream: padding, or a further stream whose signature is damaged. */
+export class TrailingDataError extends ArchiveError {}
+
 /**
  * Divides 7-Zip's output among the entries. 7-Zip logs `- name` before an entry's content and `ERROR: reason :
  * name` after content that fails its checksum, so an entry is verified once the next one starts.
@@ -64,6 +69,7 @@ export class ExtractionLog {
 
 function parseErrorLine(line: string): ArchiveError {
   const [reason = ''] = line.split(' : ');
+  if (reason.includes(TRAILING_DATA_REASON)) return new TrailingDataError('damagedArchive', line);
   const code = ERROR_CODES.find(([pattern]) => pattern.test(reason))?.[1] ?? 'damagedArchive';
   return new ArchiveError(code, line);
 }

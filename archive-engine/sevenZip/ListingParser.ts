@@ -22,17 +22,9 @@ const UNIT_SUFFIXES = 'bkmg';
 /** Parses the output of `7zz l -slt -ba -slmu`: for each entry, `Key = value` lines and an empty line. */
 export class ListingParser {
   readonly listedEntries: ListedEntry[] = [];
-  private readonly decoder = new TextDecoder();
-  private incompleteLine = '';
   private fields: Fields = {};
 
-  addOutput(bytes: Uint8Array): void {
-    const lines = (this.incompleteLine + this.decoder.decode(bytes, { stream: true })).split('\n');
-    this.incompleteLine = lines.pop() ?? '';
-    for (const line of lines) this.addLine(line);
-  }
-
-  private addLine(line: string): void {
+  addLine(line: string): void {
     const separatorIndex = line.indexOf(FIELD_SEPARATOR);
     if (separatorIndex !== -1) {
       this.fields[line.slice(0, separatorIndex)] = line.slice(separatorIndex + FIELD_SEPARATOR.length);

@@ -35,15 +35,14 @@ export class SevenZipDecoder {
   constructor(
     private readonly runCommand: CommandRunner,
     private readonly entries: ArchiveEntry[],
-    private readonly spool: Spool,
+    /** The decoded contents, concatenated. */
+    readonly spool: Spool,
     private readonly context: ReaderContext,
   ) {}
 
-  /** Returns the contents of all entries, concatenated. */
-  async decodeAll(): Promise<ByteSource> {
+  async decodeAll(): Promise<void> {
     this.spool.assertCapacity(sumSizes(this.entries) - this.spool.size);
     await this.decodeThrough(this.entries.length - 1);
-    return this.spool;
   }
 
   async decodeEntry(index: number): Promise<ByteSource> {

@@ -46,7 +46,7 @@ describe('the 7-Zip reader', () => {
     await expect(reading).rejects.toMatchObject({ code: 'splitArchive' });
   });
 
-  it.each(['ERROR: Wrong password', '- a', 'Size = 1', ' a ', 'a\n\nPath = b', '*'])(
+  it.each(['ERROR: Wrong password', '- a', 'Size = 1', ' a ', 'a\n\nPath = b', '*', 'Icon\r', 'a\tb'])(
     'keeps the contents apart around an entry named %j',
     async (name) => {
       const archive = await create7z([

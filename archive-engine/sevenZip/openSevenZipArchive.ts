@@ -6,6 +6,7 @@ import { getArchiveStem } from '@/lib/archives/archiveNames';
 import type { ReaderContext } from '../ArchiveReader';
 import type { ArchiveFormat } from '../detectFormat';
 import { type ByteSource, readChunks } from '../io/ByteSource';
+import { createLineDecoder } from '../io/createLineDecoder';
 import { type ListedEntry, ListingParser } from './ListingParser';
 import { runSevenZip, UNNAMED_ENTRY_NAME } from './runSevenZip';
 import { type CommandRunner, SevenZipDecoder } from './SevenZipDecoder';
@@ -63,7 +64,7 @@ async function createCommandRunner(
 async function listArchive(runCommand: CommandRunner, password: string | undefined): Promise<ListedEntry[]> {
   async function runListing(switches: string[]) {
     const parser = new ListingParser();
-    const onOutput = (bytes: Uint8Array): void => parser.addOutput(bytes);
+    const onOutput = createLineDecoder((line) => parser.addLine(line));
     return { parser, ...(await runCommand([...LIST_COMMAND, ...switches], { onOutput })) };
   }
 

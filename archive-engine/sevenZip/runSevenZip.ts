@@ -1,5 +1,6 @@
 import createSevenZip, { type FileSystem } from '7z-wasm';
 
+import { createLineDecoder } from '../io/createLineDecoder';
 import type { Spool } from '../io/Spool';
 
 export interface SevenZipRun {
@@ -47,11 +48,7 @@ interface DeviceOperations {
  */
 export async function runSevenZip(run: SevenZipRun): Promise<SevenZipResult> {
   const { wasmBinary, archive, commandArguments, onOutput, onLogLine } = run;
-  const { FS, callMain } = await createSevenZip({
-    wasmBinary,
-    noFSInit: true,
-    printErr: (line) => onLogLine?.(line),
-  });
+  const { FS, callMain } = await createSevenZip({ wasmBinary, noFSInit: true });
 
   let hasPrompted = false;
   createDevices(FS, {
@@ -65,17 +62,14 @@ export async function runSevenZip(run: SevenZipRun): Promise<SevenZipResult> {
         return 0;
       },
     },
-    '/stdout': {
-      write: createTransfer((bytes) => {
-        onOutput(bytes);
-        return bytes.length;
-      }),
-    },
+    '/stdout': createOutputDevice(onOutput),
+    // On a terminal, 7-Zip would replace the control characters in names, which its listing keeps.
+    '/stderr': createOutputDevice(createLineDecoder((line) => onLogLine?.(line))),
   });
   // These receive the file descriptors 0, 1 and 2.
   FS.open('/stdin', 'r');
   FS.open('/stdout', 'w');
-  FS.open('/dev/tty1', 'w');
+  FS.open('/stderr', 'w');
 
   try {
     // The library's types omit the return value.
@@ -94,6 +88,15 @@ function createDevices(fileSystem: FileSystem, operationsByPath: Record<string, 
     fileSystem.registerDevice(device, operations);
     fileSystem.mkdev(path, READ_WRITE_MODE, device);
   }
+}
+
+function createOutputDevice(onBytes: (bytes: Uint8Array) => void): DeviceOperations {
+  return {
+    write: createTransfer((bytes) => {
+      onBytes(bytes);
+      return bytes.length;
+    }),
+  };
 }
 
 function createTransfer(transferBytes: (bytes: Uint8Array, position: number) => number): DeviceTransfer {

@@ -54,6 +54,14 @@ describe('the tar reader', () => {
     expect(await readArchive('a.tar.gz', archive)).toMatchObject(EXPECTED_ENTRIES);
   });
 
+  it('reads a tar.bz2 with the zero padding that bsdtar writes to a pipe', async () => {
+    const archive = await compressWithSevenZip(await createTar(ENTRIES), 'bzip2');
+
+    const entries = await readArchive('a.tar.bz2', Buffer.concat([archive, Buffer.alloc(1000)]));
+
+    expect(entries).toMatchObject(EXPECTED_ENTRIES);
+  });
+
   it('reports a FIFO as a special entry', async () => {
     const tar = setTypeFlag(await createTar([{ name: 'pipe' }]), '6');
 
@@ -89,6 +97,14 @@ describe('a compressed file that is not a tar', () => {
     const entries = await readArchive(archiveName, await compressText('select 1'));
 
     expect(entries).toMatchObject([{ name: 'dump.sql', text: 'select 1' }]);
+  });
+
+  it('is damaged when its second bzip2 stream has no signature', async () => {
+    const stream = await compressWithSevenZip('text', 'bzip2');
+
+    const reading = readArchive('a.bz2', Buffer.concat([stream, corruptText(stream, 'BZh')]));
+
+    await expect(reading).rejects.toMatchObject({ code: 'damagedArchive' });
   });
 });
 

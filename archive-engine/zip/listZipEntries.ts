@@ -6,6 +6,8 @@ import type { ReaderContext } from '../ArchiveReader';
 import type { ByteSource } from '../io/ByteSource';
 import { translateZipError } from './translateZipError';
 
+const MAX_ASCII_BYTE = 0x7f;
+
 class ByteSourceReader extends Reader<ByteSource> {
   constructor(private readonly source: ByteSource) {
     super(source);
@@ -31,9 +33,8 @@ export async function listZipEntries(
     filenameValidation: 'tolerant',
     // Like unzip, trust the central directory: some writers leave other values in the local headers.
     checkLocalDirectory: false,
-    // zip.js selects CP437 for a name that is neither flagged as UTF-8 nor valid UTF-8.
     decodeText: (bytes, encoding) =>
-      encoding === 'cp437' && legacyEncoding ? new TextDecoder(legacyEncoding).decode(bytes) : undefined,
+      encoding === 'cp437' ? decodeUnflaggedText(bytes, legacyEncoding) : undefined,
   });
   try {
     const zipEntries: Entry[] = [];
@@ -47,4 +48,13 @@ export async function listZipEntries(
   } catch (error) {
     throw translateZipError(error);
   }
+}
+
+/**
+ * zip.js selects CP437 for unflagged text that is ASCII or invalid UTF-8. Its table has symbols for the control
+ * characters, such as the carriage return that ends the name of a macOS `Icon` file. Undefined accepts CP437.
+ */
+function decodeUnflaggedText(bytes: Uint8Array, legacyEncoding: string | null): string | undefined {
+  const encoding = bytes.every((byte) => byte <= MAX_ASCII_BYTE) ? 'utf-8' : legacyEncoding;
+  return encoding ? new TextDecoder(encoding).decode(bytes) : undefined;
 }

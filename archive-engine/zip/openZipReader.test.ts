@@ -13,12 +13,13 @@ describe('the zip reader', () => {
   it.each([
     ['ja-JP', 'c3a9', 'é'],
     ['en-US', '82', 'é'],
+    ['en-US', '49636f6e0d', 'Icon\r'],
     ['ja-JP', '955c', '表'],
     ['zh-CN', 'd6d0', '中'],
     ['zh-Hant-TW', 'a4a4', '中'],
     ['ko-KR', 'c7d1', '한'],
     ['ru-RU', '9f', 'Я'],
-  ])('in %s decodes the unflagged name 0x%s as %s', async (languageTag, hexName, expectedName) => {
+  ])('in %s decodes the unflagged name 0x%s as %j', async (languageTag, hexName, expectedName) => {
     const archive = await createZip([
       { name: '', rawName: new Uint8Array(Buffer.from(hexName, 'hex')), content: 'text' },
     ]);
