@@ -14,12 +14,12 @@ type EngineRpc = BirpcReturn<EngineFunctions, Partial<AppFunctions>>;
 
 /** The app's end of one engine worker, which reads one archive or writes one zip. */
 export class EngineSession {
+  private readonly lifetime = new AbortController();
   private readonly worker: WorkerHandle;
   private readonly rpc: EngineRpc;
   private readonly exited: Promise<void>;
   private receivePayload?: (payload: Payload) => void;
   private resolveExited?: () => void;
-  private endReason: unknown;
   private lastAppError: unknown;
 
   /** Aborting `signal` terminates the worker, and every call then rejects with `signal.reason`. */
@@ -43,7 +43,7 @@ export class EngineSession {
   }
 
   get hasEnded(): boolean {
-    return this.rpc.$closed;
+    return this.lifetime.signal.aborted;
   }
 
   /** Runs the body of an app function. The engine call that its failure breaks rejects with the same error. */
@@ -58,9 +58,10 @@ export class EngineSession {
 
   async call<Result>(sendCall: (engine: EngineRpc) => Promise<Result>): Promise<Result> {
     try {
-      return await sendCall(this.rpc);
+      // birpc's own `$close` misses a call that it has accepted but not yet sent.
+      return await rejectOnAbort(sendCall(this.rpc), this.lifetime.signal);
     } catch (error) {
-      if (this.hasEnded) throw this.endReason;
+      if (this.hasEnded) throw this.lifetime.signal.reason;
       throw error instanceof RemoteCallError ? (this.lastAppError ?? error) : error;
     }
   }
@@ -83,7 +84,10 @@ export class EngineSession {
     }
   }
 
-  /** Resolves when the worker and its spool files are gone. Never rejects. */
+  /**
+   * Resolves when the worker and its spool files are gone, and never rejects. A job must not wait for it,
+   * because no message reaches the page while the activity is paused.
+   */
   close(): Promise<void> {
     this.end(new VolumeError('volumeUnavailable', 'The engine session is closed'));
     return this.exited;
@@ -93,7 +97,7 @@ export class EngineSession {
 
   private end(reason: unknown): void {
     if (this.hasEnded) return;
-    this.endReason = reason;
+    this.lifetime.abort(reason);
     this.signal?.removeEventListener('abort', this.handleAbort);
     this.rpc.$close();
     this.worker.terminate();

@@ -17,6 +17,7 @@ export async function* createZipChunks(
   try {
     yield* decodeChunks(session.readStream({ kind: 'writeZip', summary }));
   } finally {
-    await Promise.all([session.close(), inputBatches.return(undefined)]);
+    void session.close();
+    await inputBatches.return(undefined);
   }
 }

@@ -41,7 +41,7 @@ export async function openArchive(
       close: () => session.close(),
     };
   } catch (error) {
-    await session.close();
+    void session.close();
     throw error;
   }
 }
