@@ -14,7 +14,8 @@ interface JobButtons {
 /** What the user can do with a job in its current state, apart from Undo. */
 export function getJobButtons(services: AppServices, job: TransferJob): JobButtons {
   if (isJobActive(job)) return getActiveJobButtons(services, job);
-  if (job.state !== 'failed') return { allButtons: [], primaryButton: null };
+  const canRetry = job.state === 'failed' && job.error !== 'changedSinceRequest';
+  if (!canRetry) return { allButtons: [], primaryButton: null };
 
   const retryButton = { label: 'Try again', onPress: () => retryJob(services, job) };
   if (!hasTrashFailed(job)) return { allButtons: [retryButton], primaryButton: retryButton };

@@ -12,6 +12,7 @@ const NON_TRASH_ERROR_CODES: (ErrorCode | null)[] = [
   'readOnly',
   'grantRevoked',
   'volumeUnavailable',
+  'directoryInUse',
 ];
 
 /** True while the job, or its undo, is queued, running or paused. */

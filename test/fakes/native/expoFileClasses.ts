@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import { hasViewer, startActivity } from './activities';
 import { createDocument, deleteDocument, isContentUri, openDocument, resolveDocument } from './documentFile';
-import { APPLICATION_ID, CACHE_PATH, FILES_PATH, getHostPath } from './fakeDevice';
+import { APPLICATION_ID, CACHE_PATH, FILES_PATH, getHostPath, normalizePath } from './fakeDevice';
 import { createNativeError } from './fakeErrors';
 import { FakeFileHandle } from './FakeFileHandle';
 import * as javaFile from './javaFile';
@@ -18,7 +18,7 @@ const VALID_FILE_URI = /^file:\/\/(\/([\w\-.!~*'():@&=+$,;]|%[0-9a-f]{2})*)+$/i;
 
 export function parseFileUri(uri: string) {
   if (!VALID_FILE_URI.test(uri)) throw createNativeError('ERR_UNEXPECTED', `URISyntaxException: ${uri}`);
-  return path.posix.resolve(decodeURIComponent(uri.slice('file://'.length)));
+  return normalizePath(decodeURIComponent(uri.slice('file://'.length)));
 }
 
 class FileSystemPath {

@@ -44,10 +44,15 @@ export function resetFakeDevice(rootDirectory: string) {
   writeMountTable();
 }
 
+/** Skips `resolve` when it would change nothing: in a benchmark, the doubles share the app's thread. */
+export function normalizePath(devicePath: string) {
+  return /^(?!\/)|\/\.{0,2}(\/|$)/.test(devicePath) ? path.posix.resolve('/', devicePath) : devicePath;
+}
+
 /** The real path of a path on the device. Shared storage ignores case. */
 export function getHostPath(devicePath: string) {
   if (!fakeDevice.rootDirectory) throw new Error('Call resetFakeDevice(rootDirectory) first');
-  const normalizedPath = path.posix.resolve('/', devicePath);
+  const normalizedPath = normalizePath(devicePath);
   return isSharedStorage(normalizedPath)
     ? resolveIgnoringCase(fakeDevice.rootDirectory, normalizedPath)
     : fakeDevice.rootDirectory + normalizedPath;

@@ -4,12 +4,12 @@ import path from 'node:path';
 
 import { fakeDevice, getHostPath, INTERNAL_STORAGE_PATH, isSharedStorage } from './fakeDevice';
 import { createIoException } from './fakeErrors';
-import { clearNameIndexes } from './resolveIgnoringCase';
+import { clearNameIndexes, clearResolvedDirectories } from './resolveIgnoringCase';
 
 export const FAT_RESERVED_CHARACTERS = /["*:<>?\\|]/g;
 
 export function statFile(devicePath: string) {
-  if (fakeDevice.deniedDirectoryPaths.has(path.dirname(devicePath))) return null;
+  if (isInDeniedDirectory(devicePath)) return null;
   const hostPath = getHostPath(devicePath);
   if (!fs.existsSync(hostPath)) return null;
   const stats = fs.statSync(hostPath);
@@ -50,8 +50,9 @@ export function writeFile(devicePath: string, content: string | Uint8Array, flag
 
 export function makeDirectory(devicePath: string) {
   const hasParent = statFile(path.dirname(devicePath))?.isDirectory;
-  if (hasParent && !findWriteErrno(devicePath) && !statFile(devicePath))
-    fs.mkdirSync(getHostPath(devicePath));
+  if (!hasParent || findWriteErrno(devicePath) || statFile(devicePath)) return;
+  fs.mkdirSync(getHostPath(devicePath));
+  clearResolvedDirectories();
 }
 
 /** Replaces an existing file or empty directory, as rename(2) does. */
@@ -79,6 +80,10 @@ export function setLastModified(devicePath: string, lastModified: number) {
   return true;
 }
 
+function isInDeniedDirectory(devicePath: string) {
+  return fakeDevice.deniedDirectoryPaths.has(devicePath.slice(0, devicePath.lastIndexOf('/')));
+}
+
 function isOnReadOnlyCard(devicePath: string) {
   return (
     fakeDevice.apiLevel < 30 && isSharedStorage(devicePath) && !devicePath.startsWith(INTERNAL_STORAGE_PATH)
@@ -86,9 +91,7 @@ function isOnReadOnlyCard(devicePath: string) {
 }
 
 function findWriteErrno(devicePath: string) {
-  const isDenied = [devicePath, path.dirname(devicePath)].some((candidatePath) =>
-    fakeDevice.deniedDirectoryPaths.has(candidatePath),
-  );
+  const isDenied = fakeDevice.deniedDirectoryPaths.has(devicePath) || isInDeniedDirectory(devicePath);
   if (isDenied || isOnReadOnlyCard(devicePath)) return 'EACCES';
   const hasIllegalName = path.basename(devicePath).search(FAT_RESERVED_CHARACTERS) !== -1;
   if (isSharedStorage(devicePath) && (!fakeDevice.hasStoragePermission || hasIllegalName)) return 'EPERM';

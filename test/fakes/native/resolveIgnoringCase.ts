@@ -2,14 +2,29 @@ import fs from 'node:fs';
 
 /** For each real directory, the last known spelling of each lower-case name. Avoids a listing per lookup. */
 const nameIndexByDirectory = new Map<string, Map<string, string>>();
+const hostPathByDirectory = new Map<string, string>();
 
 export function clearNameIndexes() {
   nameIndexByDirectory.clear();
+  clearResolvedDirectories();
+}
+
+/** A new directory can have another spelling than a deleted one of the same name. */
+export function clearResolvedDirectories() {
+  hostPathByDirectory.clear();
 }
 
 /** Appends each segment of `relativePath` in the spelling of an existing entry, or as given when there is none. */
 export function resolveIgnoringCase(rootDirectory: string, relativePath: string) {
-  return relativePath.split('/').filter(Boolean).reduce(resolveChild, rootDirectory);
+  const nameOffset = relativePath.lastIndexOf('/') + 1;
+  const directoryPath = relativePath.slice(0, nameOffset);
+  if (!hostPathByDirectory.has(directoryPath)) {
+    hostPathByDirectory.set(
+      directoryPath,
+      directoryPath.split('/').filter(Boolean).reduce(resolveChild, rootDirectory),
+    );
+  }
+  return resolveChild(hostPathByDirectory.get(directoryPath), relativePath.slice(nameOffset));
 }
 
 function resolveChild(directory: string, name: string) {

@@ -11,6 +11,7 @@ const MIN_SERVER_COPY_BYTES_PER_MS = 4000;
 const UNKNOWN_BODY_BYTE_COUNT = 4 * 1024 * 1024;
 
 type ObservedRequestInit = RequestInit & { onResponse: (response: Response) => void };
+type ResponseBody = Pick<Response, 'status' | 'arrayBuffer'>;
 
 /** Performs one request attempt: buffered through axios, or streamed by the transport's file tasks. */
 export class RequestSender {
@@ -97,7 +98,7 @@ function getServerCopyTimeoutMs({ serverCopyByteCount = 0 }: HttpRequest): numbe
 
 function createAxiosInstance(transport: HttpTransport): Axios {
   // axios drops `withCredentials` on the phone, and OkHttp would follow a redirected PUT with a GET.
-  async function fetchWithoutCookies(url: string, init: ObservedRequestInit): Promise<Response> {
+  async function fetchWithoutCookies(url: string, init: ObservedRequestInit): Promise<ResponseBody> {
     const { method, headers, body, signal, onResponse } = init;
     const response = await transport.fetch(url, {
       method,
@@ -108,7 +109,8 @@ function createAxiosInstance(transport: HttpTransport): Axios {
       redirect: 'manual',
     });
     onResponse(response);
-    return response;
+    // `onResponse` has read the headers. Copying them again would be a third of axios's cost per request.
+    return { status: response.status, arrayBuffer: () => response.arrayBuffer() };
   }
   // axios documents null as "pass the URL and options to fetch directly", but its types omit it. React Native's
   // Request would copy every body.

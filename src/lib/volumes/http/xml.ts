@@ -64,7 +64,11 @@ export async function* parseXmlInSlices(
 
 /** The text of the first element called `name`, found without parsing the rest of a long document. */
 export function peekText(xml: string, name: string): string {
-  const element = new RegExp(`<(${NAMESPACE_PREFIX}${name})>[^]*?</\\1>`).exec(xml)?.[0];
+  const nameIndex = xml.indexOf(`${name}>`);
+  if (nameIndex === -1) return '';
+  const elementPattern = new RegExp(`<(${NAMESPACE_PREFIX}${name})>[^]*?</\\1>`, 'g');
+  elementPattern.lastIndex = xml.lastIndexOf('<', nameIndex);
+  const element = elementPattern.exec(xml)?.[0];
   return element === undefined ? '' : getText(parseFragment(element), name);
 }
 

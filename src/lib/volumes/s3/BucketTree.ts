@@ -30,10 +30,13 @@ export class BucketTree {
     for await (const page of this.lister.listPages({ prefix, isRecursive }, options)) {
       const listedKeys = getListedKeys(page);
       exists ||= listedKeys.length > 0;
+      const directoryPrefixes = new Set(listedKeys.map(getDirectoryPrefix));
       const histories = groupByKey([...deferredEntries, ...page.entries]);
       deferredEntries = page.isLast ? [] : (histories.pop() ?? []);
       yield [
-        ...listedKeys.flatMap((key) => this.createNewDirectories(this.getDirectoryPath(key), directoryPaths)),
+        ...[...directoryPrefixes].flatMap((directoryPrefix) =>
+          this.createNewDirectories(this.keys.getPath(directoryPrefix), directoryPaths),
+        ),
         ...histories.flatMap((history) => this.createVersionItems(history)),
       ];
     }
@@ -64,11 +67,6 @@ export class BucketTree {
       if (getListedKeys(page).length > 0) return true;
     }
     return path === ROOT_PATH;
-  }
-
-  /** The path of the directory that `key` is the marker of, or lies in. */
-  private getDirectoryPath(key: string): string {
-    return this.keys.getPath(key.slice(0, key.lastIndexOf('/') + 1));
   }
 
   /** The directory at `path` and its ancestors, outermost first, without those in `knownPaths`, which it extends. */
@@ -102,6 +100,11 @@ export class BucketTree {
       return item;
     });
   }
+}
+
+/** The prefix of the directory that `key` is the marker of, or lies in. */
+function getDirectoryPrefix(key: string): string {
+  return key.slice(0, key.lastIndexOf('/') + 1);
 }
 
 function groupByKey(entries: ObjectEntry[]): ObjectEntry[][] {

@@ -1,4 +1,4 @@
-import { splitPath } from '@/lib/files/paths';
+import { ROOT_PATH, splitPath } from '@/lib/files/paths';
 
 import { VolumeError } from '../VolumeError';
 
@@ -6,6 +6,7 @@ import { VolumeError } from '../VolumeError';
 const ESCAPE_CHARACTER = '／';
 /** The empty segment, `.` and `..`, which are not valid names, and whatever would collide with their escaped form. */
 const ESCAPED_SEGMENT = /^／*\.{0,2}$/;
+const SLASH_BEFORE_ESCAPED_SEGMENT = /\/(?=／*\.{0,2}(?:\/|$))/g;
 
 /** Maps volume paths to object keys and back, one to one. The key `a//b` has the path `/a/／/b`. */
 export class KeyMapper {
@@ -34,9 +35,10 @@ export class KeyMapper {
   }
 
   getPath(keyOrPrefix: string): string {
-    const segments = keyOrPrefix.slice(this.rootPrefix.length).split('/');
-    if (segments.at(-1) === '') segments.pop();
-    return `/${segments.map(escapeSegment).join('/')}`;
+    const relativeKey = keyOrPrefix.slice(this.rootPrefix.length);
+    if (relativeKey === '') return ROOT_PATH;
+    const path = `/${isFileKey(relativeKey) ? relativeKey : relativeKey.slice(0, -1)}`;
+    return path.replace(SLASH_BEFORE_ESCAPED_SEGMENT, `/${ESCAPE_CHARACTER}`);
   }
 }
 
@@ -48,10 +50,6 @@ export function getRootPrefix(rootPath: string): string {
 
 export function isFileKey(key: string): boolean {
   return key !== '' && !key.endsWith('/');
-}
-
-function escapeSegment(segment: string): string {
-  return ESCAPED_SEGMENT.test(segment) ? ESCAPE_CHARACTER + segment : segment;
 }
 
 function unescapeName(name: string): string {
