@@ -2,7 +2,12 @@ import { createId } from '@/lib/storage/createId';
 
 import type { HttpHeaders, HttpRequest, HttpResponse } from '../http/HttpMessage';
 import type { RemoteAccount } from '../http/RemoteEnvironment';
-import { createDigestAuthorization, type DigestChallenge, parseDigestChallenge } from './digestAuth';
+import {
+  createDigestAuthorization,
+  type DigestChallenge,
+  hasBasicChallenge,
+  parseDigestChallenge,
+} from './digestAuth';
 
 /** Remembers the scheme that the server asked for, so that only a connection's first request is challenged. */
 export class WebDavAuthenticator {
@@ -40,7 +45,9 @@ export class WebDavAuthenticator {
   acceptChallenge({ status, headers, request }: HttpResponse): boolean {
     if (status !== 401 || this.account.username === '') return false;
 
-    const challengeHeader = headers['www-authenticate'] ?? 'Basic';
+    // A native download reports no response headers, which must not downgrade Digest to Basic.
+    const defaultChallenge = this.scheme === 'none' || this.scheme === 'basic' ? 'Basic' : '';
+    const challengeHeader = headers['www-authenticate'] ?? defaultChallenge;
     const digestChallenge = parseDigestChallenge(challengeHeader);
     if (digestChallenge) {
       const isSameNonce = typeof this.scheme === 'object' && this.scheme.nonce === digestChallenge.nonce;
@@ -48,7 +55,7 @@ export class WebDavAuthenticator {
       this.scheme = digestChallenge;
       return true;
     }
-    if (!/\bBasic\b/i.test(challengeHeader)) return false;
+    if (!hasBasicChallenge(challengeHeader)) return false;
     this.scheme = 'basic';
     return !request.headers?.authorization?.startsWith('Basic ');
   }

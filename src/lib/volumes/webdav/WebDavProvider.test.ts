@@ -5,7 +5,7 @@ import { createFakeShare, dropFirstResponse } from '../../../../test/fakes/http/
 import { createMultistatusResponse, formatResponse } from '../../../../test/fakes/http/FakeWebDavServer';
 import { createEmptyResponse } from '../../../../test/fakes/http/responses';
 import { readTextFile, readTextTree } from '../../../../test/support/volumes';
-import { createByteContent } from '../chunks';
+import { collectBytes, createByteContent } from '../chunks';
 import { MAX_BUFFERED_UPLOAD_BYTE_COUNT } from './uploadFile';
 
 const LARGE_BYTES = new Uint8Array(MAX_BUFFERED_UPLOAD_BYTE_COUNT + 1);
@@ -181,6 +181,7 @@ describe('authentication', () => {
   it.each([
     ['Basic realm="a", Digest realm="a", nonce="1"', ['none', 'Digest']],
     ['NTLM', ['none']],
+    ['Bearer realm="Basic plan"', ['none']],
   ])('sends no readable password over http for the challenge %s', async (challenge, expectedSchemes) => {
     const { provider, requests, interceptRequests } = await createFakeShare(
       {},
@@ -191,6 +192,24 @@ describe('authentication', () => {
     await expectVolumeError(provider.test(), 'accessDenied');
 
     expect(getSchemes(requests)).toEqual(expectedSchemes);
+  });
+
+  it('does not fall back from Digest to Basic when a native download receives a 401', async () => {
+    const { provider, requests, interceptRequests } = await createFakeShare(
+      {},
+      { endpoint: 'http://nas.test' },
+    );
+    const createChallenge = () => createEmptyResponse(401, { 'www-authenticate': 'Digest nonce="1"' });
+    // A response without Content-Length selects the native download, which reports no response headers.
+    const responses = [createChallenge(), new Response('a')];
+    interceptRequests(() => responses.shift() ?? createChallenge());
+
+    await expectVolumeError(
+      collectBytes(provider.read({ path: '/a', isDir: false, size: 1 })),
+      'accessDenied',
+    );
+
+    expect(getSchemes(requests)).toEqual(['none', 'Digest', 'Digest']);
   });
 
   it('adopts a new nonce when the previous one has expired', async () => {

@@ -39,6 +39,10 @@ export function parseDigestChallenge(header: string): DigestChallenge | null {
   return null;
 }
 
+export function hasBasicChallenge(header: string): boolean {
+  return parseChallenges(header).some(({ scheme }) => scheme === 'basic');
+}
+
 /** The Authorization header of RFC 7616. */
 export function createDigestAuthorization(challenge: DigestChallenge, request: DigestRequest): string {
   const { realm, nonce, algorithm, opaque, hasQop } = challenge;
