@@ -1,4 +1,4 @@
-import { concatenateChunks } from '@/lib/volumes/chunks';
+import { joinChunks } from '@/lib/archives/joinChunks';
 
 import { BLOCK_BYTE_COUNT, type ByteSource } from './ByteSource';
 
@@ -39,8 +39,7 @@ export function createCachedSource(source: ByteSource): ByteSource {
         const blockStart = index * BLOCK_BYTE_COUNT;
         chunks.push((await block).subarray(Math.max(0, start - blockStart), end - blockStart));
       }
-      const [onlyChunk] = chunks;
-      return onlyChunk && chunks.length === 1 ? onlyChunk : concatenateChunks(chunks);
+      return joinChunks(chunks);
     },
   };
 }

@@ -1,4 +1,3 @@
-import { collectBytes } from '@/lib/volumes/chunks';
 import { VolumeError } from '@/lib/volumes/VolumeError';
 import type { ByteRange } from '@/lib/volumes/VolumeProvider';
 
@@ -6,6 +5,7 @@ import { FREE_SPACE_RESERVE_BYTE_COUNT } from './archiveLimits';
 import type { OpenArchiveOptions, OpenedArchive } from './ArchiveService';
 import type { EnginePage } from './EnginePage';
 import { EngineSession } from './EngineSession';
+import { joinChunks } from './joinChunks';
 import type { AppFunctions } from './protocol/sessionFunctions';
 import { decodeChunks, decodeEntries } from './protocol/streamItems';
 
@@ -50,7 +50,9 @@ async function readWholeRange(
   { archive, readRange }: OpenArchiveOptions,
   range: ByteRange,
 ): Promise<Uint8Array> {
-  const bytes = await collectBytes(readRange(range));
+  const chunks: Uint8Array[] = [];
+  for await (const chunk of readRange(range)) chunks.push(chunk);
+  const bytes = joinChunks(chunks);
   if (bytes.length !== range.end - range.start) {
     const message = `Range ${range.start}-${range.end} of path=${archive.path} has ${bytes.length} bytes`;
     throw new VolumeError('sourceChanged', message);
