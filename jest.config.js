@@ -1,11 +1,11 @@
 const { androidProject, nodeProject } = require('./test/support/jestProjects');
 
-/** Suites that need servers, a browser or minutes have their own scripts. */
+/** Suites that are slow, or need servers or a browser, have their own scripts. */
 const SEPARATE_SUITE_PATTERNS = ['/node_modules/', '<rootDir>/test/(e2e|servers|screenshots)/'];
 
 module.exports = {
   passWithNoTests: false,
-  // The first test of a file pays for transforming React Native when the cache is cold.
+  // The first test of a file includes the time to transform React Native when the cache is cold.
   testTimeout: 180_000,
   projects: [
     {

@@ -1,4 +1,4 @@
-/** The only logins in the project. They open nothing but fake servers and the loopback servers that tests start. */
+/** The only logins in the project. They are valid only for fake servers and the loopback servers that tests start. */
 export interface TestLogin {
   username: string;
   secret: string;

@@ -119,7 +119,7 @@ it("draws the logo's two panes in white as the notification icon", () => {
   expect(readResource('drawable/notification_icon.xml').vector.group.path).toEqual([whitePath, whitePath]);
 });
 
-it("uses the primary colour as the theme's accent", () => {
+it("uses the primary color as the theme's accent", () => {
   const appTheme = readResource('values/styles.xml').resources.style.find(({ name }) => name === 'AppTheme');
 
   expect(appTheme.item).toContainEqual({ name: 'colorAccent', '#text': '@color/colorPrimary' });

@@ -1,7 +1,7 @@
 const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 
 /**
- * The app's text is English. On a phone with a right-to-left language, React Native would mirror its layout,
+ * The app's text is English. On a device with a right-to-left language, React Native would mirror its layout,
  * but not the pane names, the safe-area insets or the coordinates of a drag.
  *
  * @type {import('expo/config-plugins').ConfigPlugin}

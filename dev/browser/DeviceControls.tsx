@@ -13,7 +13,7 @@ const CHECKBOXES = [
   { key: 'hasViewerApp', label: 'An app can open files' },
 ] as const;
 
-const SELECTS = [
+const SELECT_CONTROLS = [
   { key: 'sdCard', label: 'SD card state', options: SD_CARD_STATES },
   { key: 'pickerOutcome', label: 'Folder picker result', options: PICKER_OUTCOMES },
   { key: 'remoteLatencyMs', label: 'Server latency in ms', options: [0, 40, 500] },
@@ -24,7 +24,7 @@ interface DeviceControlsProps {
   onRestart(): void;
 }
 
-/** A handle in the left margin, clear of the app's controls, that opens the fake device's settings. */
+/** A handle in the left margin, outside the app's controls, that opens the fake device's settings. */
 export function DeviceControls({ device, onRestart }: DeviceControlsProps): ReactElement {
   const state = useStore(device.state);
   const changeState = (changes: Partial<DeviceState>) => device.state.setState(changes);
@@ -60,7 +60,7 @@ export function DeviceControls({ device, onRestart }: DeviceControlsProps): Reac
             />
           </label>
         ))}
-        {SELECTS.map(({ key, label, options }) => (
+        {SELECT_CONTROLS.map(({ key, label, options }) => (
           <label key={key}>
             {label}
             <select

@@ -9,7 +9,7 @@ import type { ExportedFile, FakeDevice } from '../device/FakeDevice';
 const MAX_TEXT_BYTE_COUNT = 100_000;
 const MAX_HEX_BYTE_COUNT = 512;
 
-/** Takes the place of the other app that receives an opened or shared file, and shows the file's real bytes. */
+/** Substitutes for the external app that receives an opened or shared file, and shows the file's real bytes. */
 export function FileViewer({ device }: { device: FakeDevice }): ReactElement | null {
   const file = useStore(device.exportedFile);
   if (!file) return null;

@@ -39,7 +39,7 @@ interface FakeDeviceOptions extends Pick<DevicePlatform, 'archiveEngineHost' | '
   createUri: UriFactory;
 }
 
-/** A phone in memory. Its storage outlives each process that `startProcess` creates. */
+/** An in-memory device. Its storage outlives each process that `startProcess` creates. */
 export class FakeDevice {
   readonly state = createStore(() => DEFAULT_DEVICE_STATE);
   readonly exportedFile = createStore<ExportedFile | null>(() => null);
@@ -62,7 +62,7 @@ export class FakeDevice {
 
   constructor(options: FakeDeviceOptions) {
     this.options = options;
-    // On a phone, the user changes these outside the app and then returns to it.
+    // On Android, the user changes these outside the app and then returns to it.
     this.state.subscribe(({ hasPermission, sdCard }, previousState) => {
       if (hasPermission !== previousState.hasPermission || sdCard !== previousState.sdCard)
         this.returnToApp();

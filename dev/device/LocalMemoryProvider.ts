@@ -7,10 +7,10 @@ export interface LocalFile {
   path: string;
 }
 
-/** Gives a file a URI: a blob URL in the preview, so that pictures show, and any unique text in Jest. */
+/** Gives a file a URI: a blob URL in the preview, so that images render, and any unique text in Jest. */
 export type UriFactory = (file: LocalFile) => string;
 
-/** An in-memory volume that, like the phone's own storage, has a URI for each file. */
+/** An in-memory volume that, like Android's shared storage, has a URI for each file. */
 export class LocalMemoryProvider extends MemoryProvider {
   private readonly createUri: UriFactory;
 
@@ -23,7 +23,7 @@ export class LocalMemoryProvider extends MemoryProvider {
     try {
       return this.createUri({ provider: this, path });
     } catch (error) {
-      // A row can outlive its file, and on the phone building its URI does not fail.
+      // A row can outlive its file, and on Android building its URI does not fail.
       if (hasVolumeErrorCode(error, 'notFound')) return 'data:,';
       throw error;
     }

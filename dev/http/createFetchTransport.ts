@@ -10,7 +10,7 @@ export interface FetchTransportOptions {
 }
 
 /**
- * An `HttpTransport` for the browser preview and Jest. Unlike the phone's, it holds each file in memory, and
+ * An `HttpTransport` for the browser preview and Jest. Unlike Android's, it holds each file in memory, and
  * `downloadFile` decodes whatever `fetch` decodes.
  */
 export function createFetchTransport({ fetch, readFile, writeFile }: FetchTransportOptions): HttpTransport {

@@ -14,7 +14,7 @@ interface Scene {
   getRandom: (min: number, max: number) => number;
 }
 
-/** The same `palette` and `seed` give the same picture. */
+/** The same `palette` and `seed` give the same image. */
 export function createLandscapeJpeg(palette: LandscapePalette, seed: number): Uint8Array {
   const canvas = Object.assign(document.createElement('canvas'), {
     width: IMAGE_WIDTH,
@@ -31,7 +31,7 @@ export function createLandscapeJpeg(palette: LandscapePalette, seed: number): Ui
   for (let ridgeIndex = 0; ridgeIndex < RIDGE_COUNT; ridgeIndex += 1) drawRidge(scene, ridgeIndex);
   if (palette.features.includes('lake')) drawLake(scene);
 
-  // toBlob encodes only while the page is idle, which delays start-up by seconds.
+  // toBlob encodes only while the page is idle, which delays startup by seconds.
   const dataUrl = canvas.toDataURL('image/jpeg', JPEG_QUALITY);
   return decodeBase64(dataUrl.slice(dataUrl.indexOf(',') + 1));
 }
@@ -91,27 +91,27 @@ function drawClouds({ context, getRandom }: Scene): void {
 
 function drawRidge(scene: Scene, ridgeIndex: number): void {
   const { context, palette } = scene;
-  const nearness = ridgeIndex / (RIDGE_COUNT - 1);
-  const getRidgeY = createRidgeProfile(scene, nearness);
-  context.fillStyle = `color-mix(in srgb, ${formatColor(palette.nearRidge)} ${nearness * 100}%, ${formatColor(palette.farRidge)})`;
+  const proximity = ridgeIndex / (RIDGE_COUNT - 1);
+  const getRidgeY = createRidgeProfile(scene, proximity);
+  context.fillStyle = `color-mix(in srgb, ${formatColor(palette.nearRidge)} ${proximity * 100}%, ${formatColor(palette.farRidge)})`;
   context.beginPath();
   context.moveTo(0, IMAGE_HEIGHT);
   for (let x = 0; x <= IMAGE_WIDTH; x += 5) context.lineTo(x, getRidgeY(x));
   context.lineTo(IMAGE_WIDTH, IMAGE_HEIGHT);
   context.fill();
 
-  if (!palette.features.includes('pines') || nearness < 0.5) return;
+  if (!palette.features.includes('pines') || proximity < 0.5) return;
   for (let pineIndex = 0; pineIndex < 9; pineIndex += 1) {
     const x = scene.getRandom(0, IMAGE_WIDTH);
-    drawPine(context, x, getRidgeY(x) + 8, scene.getRandom(60, 130) * nearness ** 2);
+    drawPine(context, x, getRidgeY(x) + 8, scene.getRandom(60, 130) * proximity ** 2);
   }
 }
 
 /** Sums three octaves of a wave that `roughness` blends from a sine into a triangle. */
-function createRidgeProfile({ palette, getRandom }: Scene, nearness: number): (x: number) => number {
-  const baseY = 280 + nearness * (palette.features.includes('lake') ? 130 : 240);
-  const amplitude = 62 - nearness * 34;
-  const baseFrequency = getRandom(0.007, 0.011) * (1 + palette.roughness * (1 - nearness));
+function createRidgeProfile({ palette, getRandom }: Scene, proximity: number): (x: number) => number {
+  const baseY = 280 + proximity * (palette.features.includes('lake') ? 130 : 240);
+  const amplitude = 62 - proximity * 34;
+  const baseFrequency = getRandom(0.007, 0.011) * (1 + palette.roughness * (1 - proximity));
   const octaves = [1, 2.3, 6.1].map((multiple) => ({ multiple, phase: getRandom(0, 2 * Math.PI) }));
   return (x) =>
     octaves.reduce((y, { multiple, phase }) => {

@@ -5,7 +5,7 @@ import { VolumeError } from '@/lib/volumes/VolumeError';
 import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
 import { walkTree } from '@/lib/volumes/walkTree';
 
-/** Content by absolute path. Null stands for an empty directory. */
+/** Content by absolute path. Null represents an empty directory. */
 export type FileTree = Record<string, string | Uint8Array | null>;
 
 export function encodeContent(content: string | Uint8Array): Uint8Array {

@@ -16,5 +16,5 @@ export const LONG_PRESS_DURATION_MS = 400;
 
 export const FLOATING_SHADOW = '0 4px 16px rgba(30, 14, 4, 0.22)';
 
-/** By default FlashList anchors the first visible row, which would hide items that arrive above it. */
+/** By default FlashList anchors the first visible row, which would hide items that are inserted above it. */
 export const NO_SCROLL_ANCHOR = { disabled: true };

@@ -12,7 +12,10 @@ interface ComparisonControl {
   stopComparison(): void;
 }
 
-/** Compares the two panes on mount, when `basis` changes, and after each job. Hidden files count, as a copy takes them. */
+/**
+ * Compares the two panes on mount, when `basis` changes, and after each job. Hidden files count, as a copy
+ * takes them.
+ */
 export function useComparison(basis: ComparisonBasis): ComparisonControl {
   const { jobQueue, messages, panes, volumes } = useServices();
   const [comparison, setComparison] = useState<Comparison | null>(null);

@@ -4,7 +4,7 @@ const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 export type PressGuard = (handlePress: () => void) => void;
 
-/** For a place where a press puts a different button under the finger: drops the second press of a double tap. */
+/** For a button that a press replaces with a different one: ignores the second press of a double tap. */
 export function useDoubleTapGuard(): PressGuard {
   const pressedAtRef = useRef(-Infinity);
   return (handlePress) => {

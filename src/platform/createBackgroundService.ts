@@ -3,7 +3,7 @@ import BackgroundActions from 'react-native-background-actions';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { delay } from '@/lib/async/delay';
-import { waitAtMost } from '@/lib/async/waitAtMost';
+import { waitWithTimeout } from '@/lib/async/waitWithTimeout';
 import type { BackgroundService, ProgressNotification } from '@/lib/device/BackgroundService';
 
 import { waitForAppState } from './appState';
@@ -12,7 +12,7 @@ import { isAtLeastAndroid } from './isAtLeastAndroid';
 import { runForegroundService } from './runForegroundService';
 import type { EngineUsage } from './trackEngineUsage';
 
-/** A job that ends sooner, such as a rename, starts no service and so flashes no notification. */
+/** A job that ends sooner, such as a rename, starts no service and so shows no notification. */
 export const START_DELAY_MS = 500;
 /** Android drops the updates of a notification that changes several times a second. */
 const UPDATE_INTERVAL_MS = 1000;
@@ -20,7 +20,7 @@ const UPDATE_INTERVAL_MS = 1000;
 const RESTART_DELAY_MS = 250;
 /** A shorter job ends before a notification is of any use, so it shows no permission prompt. */
 const PERMISSION_PROMPT_DELAY_MS = 3000;
-/** After 6 hours, Android 15 stops the service without telling JS, and an update would orphan its notification. */
+/** After 6 hours, Android 15 stops the service without a JS event, and an update would orphan its notification. */
 const MAX_SERVICE_DURATION_MS = 355 * 60_000;
 /** Limits how long an archive job that waits for the network keeps the screen on. */
 const ENGINE_IDLE_TIMEOUT_MS = 15 * 60_000;
@@ -42,8 +42,9 @@ export function createBackgroundService(engine: EngineUsage): BackgroundService 
   async function superviseService(): Promise<void> {
     isSupervising = true;
     firstJobStartedAt = Date.now();
-    // Timers stop when the user leaves, so that ends the delay. Android still allows a start at that moment.
-    if (AppState.currentState === 'active') await waitAtMost(waitForAppState('background'), START_DELAY_MS);
+    // Timers stop when the app enters the background, so that ends the delay. Android still allows a start at that moment.
+    if (AppState.currentState === 'active')
+      await waitWithTimeout(waitForAppState('background'), START_DELAY_MS);
     while (requestedNotification) {
       const outcome = await runForegroundService(postUpdatesUntilStopped);
       // Android 12 and later refuse a start while the app is in the background.

@@ -31,7 +31,7 @@ it('deletes a file', async () => {
   expect(await store.listNames()).toEqual([]);
 });
 
-it('resolves when the file to delete is already gone', async () => {
+it('resolves when the file to delete does not exist', async () => {
   await expect(store.deleteFile('job-1.jsonl')).resolves.toBeUndefined();
 });
 

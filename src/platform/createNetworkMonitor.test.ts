@@ -16,7 +16,7 @@ it('reports offline after a start in airplane mode', async () => {
   expect(isOnline).toBe(false);
 });
 
-it('ignores an initial state that arrives after a newer event', async () => {
+it('ignores an initial state that is received after a newer event', async () => {
   const monitor = createNetworkMonitor();
 
   setNetworkState(OFFLINE_STATE);

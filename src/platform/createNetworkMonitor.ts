@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { NetworkMonitor } from '@/lib/device/NetworkMonitor';
 
-/** Reports online until Android's first answer, so that a start-up shows no false "Offline". */
+/** Reports online until Android reports a state, so that a startup shows no false "Offline". */
 export function createNetworkMonitor(): NetworkMonitor {
   const onlineStore = createStore<boolean>(() => true);
   let hasReceivedEvent = false;

@@ -69,7 +69,7 @@ describe('an upload', () => {
     ]);
   });
 
-  it('rejects with notFound when the file is gone', async () => {
+  it('rejects with notFound when the file is missing', async () => {
     const request = createRequest({ fileUri: cacheVolume.getLocalUri('/missing') });
 
     await expectVolumeError(httpTransport.uploadFile(request), 'notFound');

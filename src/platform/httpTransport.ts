@@ -53,7 +53,7 @@ async function downloadFile(request: FileTransferRequest): Promise<{ status: num
   }
 }
 
-/** Native code loses a cancel that arrives before its request exists. Releasing the task cancels again. */
+/** Native code loses a cancel that is issued before its request exists. Releasing the task cancels again. */
 function handleProgress(
   task: UploadTask | DownloadTask,
   request: FileTransferRequest,

@@ -37,7 +37,7 @@ export function TrashScreen({ route }: ScreenProps<'Trash'>): ReactElement {
   const guardPress = useDoubleTapGuard();
   const now = useCurrentTime(CLOCK_INTERVAL_MS);
   const { isPending, errorCode } = useAsyncResult(
-    useCallback(() => trash.synchronize(volumeId), [trash, volumeId]),
+    useCallback(() => trash.synchronizeIndex(volumeId), [trash, volumeId]),
   );
   const { busyEntryIds, restoreEntry, requestDeleteForever, requestEmptyTrash } = useTrashActions();
 

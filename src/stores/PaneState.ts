@@ -1,3 +1,4 @@
+import type { Side } from '@/lib/compare/Comparison';
 import { getLocationKey, parseLocationKey } from '@/lib/files/locations';
 import { ROOT_PATH } from '@/lib/files/paths';
 import type { DirectoryLocation, FileItem, ItemReference } from '@/lib/files/FileItem';
@@ -5,9 +6,10 @@ import { INTERNAL_VOLUME_ID } from '@/lib/volumes/StorageVolume';
 
 import type { StoredPane } from './storedFormats';
 
-export const PANE_IDS = ['A', 'B'] as const;
+// The two panes are the two sides of a comparison.
+export { getOtherSide as getOtherPaneId, SIDES as PANE_IDS } from '@/lib/compare/Comparison';
 
-export type PaneId = (typeof PANE_IDS)[number];
+export type PaneId = Side;
 
 export interface ScrollPosition {
   firstVisibleIndex: number;
@@ -18,7 +20,7 @@ export interface ScrollPosition {
 export interface PaneState extends StoredPane {
   paneId: PaneId;
   searchId: string | null;
-  /** The item that a search hit or a new name points at. The list scrolls to it. */
+  /** The item that a search hit or a new name refers to. The list scrolls to it. */
   highlightedItem: ItemReference | null;
   /** By location key. It is mutated while scrolling, so that scrolling renders nothing. */
   scrollPositions: Map<string, ScrollPosition>;
@@ -38,10 +40,6 @@ const DEFAULT_STORED_PANE: StoredPane = {
   selection: [],
   history: [],
 };
-
-export function getOtherPaneId(paneId: PaneId): PaneId {
-  return paneId === 'A' ? 'B' : 'A';
-}
 
 export function createPaneState(paneId: PaneId, storedPane: StoredPane | null): PaneState {
   return {
@@ -66,7 +64,7 @@ export function toStoredPane({
   return { volumeId, path, sortKey, sortDir, viewMode, selection: storedSelection, history };
 }
 
-/** A reference without a `remoteId` stands for the latest version. */
+/** A reference without a `remoteId` refers to the latest version. */
 export function isItemHighlighted(highlightedItem: ItemReference | null, item: FileItem): boolean {
   if (highlightedItem?.path !== item.path) return false;
   return highlightedItem.remoteId === undefined

@@ -12,7 +12,7 @@ const servicesByPlatform = new WeakMap<DevicePlatform, Promise<AppServices>>();
 
 /**
  * Starts the services once per process. Android can destroy and recreate the activity, and with it the React
- * tree, while a job runs on. A second job queue would take that job's journal for an interrupted one.
+ * tree, while a job is running. A second job queue would take that job's journal for an interrupted one.
  */
 export function getRunningServices(platform: DevicePlatform): Promise<AppServices> {
   const services = servicesByPlatform.get(platform) ?? startServices(platform);
@@ -39,8 +39,8 @@ async function recoverJobsAndPurgeTrash({
   settings,
   trash,
 }: AppServices): Promise<void> {
-  await trash.load();
+  await trash.loadIndex();
   await jobQueue.recoverInterruptedJobs();
-  for (const { id } of localVolumes.getState().localVolumes) await trash.synchronize(id);
+  for (const { id } of localVolumes.getState().localVolumes) await trash.synchronizeIndex(id);
   await trash.purgeExpired(settings.getState().trashRetentionDays);
 }

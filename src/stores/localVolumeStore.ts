@@ -20,7 +20,7 @@ export interface LocalVolumeStore extends StoreApi<LocalVolumesState> {
   refreshVolumes(): Promise<void>;
   requestPermission(): Promise<void>;
   requestSdGrant(volumeId: string): Promise<TreePickResult['outcome']>;
-  /** Also forgets a revoked tree, so that the card opens read-only. */
+  /** Also discards a revoked tree, so that the card opens read-only. */
   refuseSdGrant(volumeId: string): Promise<void>;
 }
 

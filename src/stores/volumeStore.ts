@@ -23,7 +23,7 @@ export interface VolumeStore extends StoreApi<VolumesState> {
   findVolume(volumeId: string): MountedVolume | undefined;
   refreshUsage(volumeId: string): Promise<void>;
   getProvider: ProviderResolver;
-  /** Also knows volumes that have been unmounted since start-up, which finished jobs still name. */
+  /** Also knows volumes that have been unmounted since startup, which finished jobs still name. */
   getLabel: VolumeLabelResolver;
 }
 

@@ -151,7 +151,7 @@ describe('acceptance 6: Trash and restore', () => {
     expect(screen.getByText('/Trip/b.txt')).toBeOnTheScreen();
   });
 
-  it('puts the file back on Restore', async () => {
+  it('returns the file to its original path on Restore', async () => {
     const device = await deleteFileAndOpenTrash();
 
     await pressButton('Restore b.txt');

@@ -46,7 +46,7 @@ describe('adding a connection', () => {
     expect([...storedValues.values()].join()).not.toContain(CLOUD_LOGIN.secret);
   });
 
-  it('forgets the paths of the old root when the root is edited', async () => {
+  it('discards the paths of the old root when the root is edited', async () => {
     await addBucket();
     await selectRows('A', 'a.txt');
     await pressButton('Cut');

@@ -98,7 +98,7 @@ describe('settings', () => {
     ['366', 'Enter a whole number from 1 to 365'],
     ['1.5', 'Enter a whole number from 1 to 365'],
     ['', 'Enter a whole number from 1 to 365'],
-  ])('answers the retention %j with "%s"', async (typedText, expectedText) => {
+  ])('refuses the retention %j with "%s"', async (typedText, expectedText) => {
     await openSettings();
     await pressButton(/^Keep items in trash/);
 
@@ -125,7 +125,7 @@ describe('favorites', () => {
     expect(getCurrentDirectoryName('B')).toBe('Old');
   });
 
-  it('marks a favorite whose directory is gone', async () => {
+  it('marks a favorite whose directory is missing', async () => {
     const { volumes } = await addFavorite();
     await volumes.internal.delete(await getItem(volumes.internal, '/Docs/Old'));
 

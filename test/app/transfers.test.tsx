@@ -52,7 +52,7 @@ describe('the clipboard', () => {
     expect(screen.getByRole('button', { name: 'Paste' })).toBeDisabled();
   });
 
-  it('says so when a cut item is pasted in its own directory', async () => {
+  it('shows a message when a cut item is pasted in its own directory', async () => {
     await renderApp({ internal: { '/a.txt': '' } });
 
     await pasteInOtherPane('a.txt', 'Cut');

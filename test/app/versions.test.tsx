@@ -54,7 +54,7 @@ describe('versions in a bucket', () => {
     expect(await readTextTree(bucket)).toEqual({ '/Docs/b.txt': 'only', '/Docs/c.txt': 'latest' });
   });
 
-  it('leaves older versions out of a copied directory when unticked', async () => {
+  it('leaves older versions out of a copied directory when unchecked', async () => {
     const { internal } = await openBucket();
     await pasteInOtherPane('Docs');
 

@@ -67,7 +67,7 @@ function defineReplaceTests({ createVolume }: ContractContext) {
     expect(await readTextTree(provider)).toEqual({ [ENCODED_PATH]: '000' });
   });
 
-  it('keeps the target when the source is gone', async () => {
+  it('keeps the target when the source is missing', async () => {
     const provider = await createVolume({ '/new.tmp': 'new', '/a.txt': 'old' });
     const item = await getItem(provider, '/new.tmp');
     await provider.delete(item);
@@ -97,7 +97,7 @@ function defineCopyTests({ createVolume, hasAtomicWrite }: ContractContext) {
     expect((await getItem(provider, '/b.txt')).remoteId).toBe(remoteId);
   });
 
-  it('rejects with notFound when the source is gone', async () => {
+  it('rejects with notFound when the source is missing', async () => {
     const provider = await createVolume({ '/a.txt': 'a' });
     const item = await getItem(provider, '/a.txt');
     await provider.delete(item);

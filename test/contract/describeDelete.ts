@@ -20,7 +20,7 @@ export function describeDelete({ createVolume, omitsDotFiles }: ContractContext)
       expect(await readTextTree(provider)).toEqual({ '/a.txt': '2' });
     });
 
-    it('resolves when the file is already gone', async () => {
+    it('resolves when the file does not exist', async () => {
       const provider = await createVolume({ '/a.txt': 'a' });
       const item = await getItem(provider, '/a.txt');
       await provider.delete(item);
@@ -69,7 +69,7 @@ export function describeDelete({ createVolume, omitsDotFiles }: ContractContext)
       expect(await provider.stat(directory)).toBeNull();
     });
 
-    it('resolves when the directory is already gone', async () => {
+    it('resolves when the directory does not exist', async () => {
       const { provider, directory } = await createEmptyDirectory();
       await provider.delete(directory);
 

@@ -65,7 +65,7 @@ test('keeps the grid of one pane across a reload', async ({ app, page }) => {
   expect(Math.round(rowFrame.width / tileFrame.width)).toBe(3);
 });
 
-test('shows a thumbnail for a local picture', async ({ app }) => {
+test('shows a thumbnail for a local image', async ({ app }) => {
   await app.openDirectory('A', 'DCIM', 'Camera');
 
   await expect(app.getRow('A', 'IMG_4807.jpg').locator('img')).not.toHaveJSProperty('naturalWidth', 0);

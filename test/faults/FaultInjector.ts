@@ -2,7 +2,7 @@ import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
 
 import { interceptCalls, type ProviderCall } from '../support/interceptCalls';
 import { type JobHarness, waitForever } from '../support/jobs';
-import { createInjectedError, loseReply, writeFirstHalf } from '../support/providerFaults';
+import { createInjectedError, dropResponse, writeFirstHalf } from '../support/providerFaults';
 
 export interface CallSite {
   method: string;
@@ -11,7 +11,7 @@ export interface CallSite {
 
 interface FaultKind {
   appliesTo(site: CallSite): boolean;
-  inject(call: ProviderCall, volume: VolumeProvider, harness: JobHarness): Promise<unknown>;
+  injectFault(call: ProviderCall, volume: VolumeProvider, harness: JobHarness): Promise<unknown>;
 }
 
 const ALLOCATING_METHODS = ['write', 'copy', 'createDirectory'];
@@ -20,8 +20,8 @@ const MUTATING_METHODS = [...ALLOCATING_METHODS, 'delete', 'rename', 'replace'];
 const isAnyCall = () => true;
 const isMutation = ({ method }: CallSite) => MUTATING_METHODS.includes(method);
 
-/** An atomic write stores everything or nothing, so only the others can be cut off. */
-async function leavePartialFile(call: ProviderCall, volume: VolumeProvider) {
+/** An atomic write stores everything or nothing, so only the others can leave a partial file. */
+async function writePartialFile(call: ProviderCall, volume: VolumeProvider) {
   if (call.method === 'write' && !volume.traits.hasAtomicWrite) await writeFirstHalf(call);
 }
 
@@ -32,52 +32,52 @@ async function killProcessAfterCall(call: ProviderCall, _: VolumeProvider, harne
 }
 
 export const FAULT_KINDS = {
-  error: { appliesTo: isAnyCall, inject: () => Promise.reject(createInjectedError('io')) },
+  error: { appliesTo: isAnyCall, injectFault: () => Promise.reject(createInjectedError('io')) },
   diskFull: {
     appliesTo: ({ method }) => ALLOCATING_METHODS.includes(method),
-    async inject(call, volume) {
-      await leavePartialFile(call, volume);
+    async injectFault(call, volume) {
+      await writePartialFile(call, volume);
       throw createInjectedError('diskFull');
     },
   },
   shortWrite: {
     appliesTo: ({ method }) => method === 'write',
-    async inject(call, volume) {
+    async injectFault(call, volume) {
       // A bucket that replaces its only version with a truncated object leaves a client nothing to restore.
       const isUnrecoverable = (await volume.stat(call)) && !(await volume.isVersioningEnabled?.());
       return isUnrecoverable ? Promise.reject(createInjectedError('sizeMismatch')) : writeFirstHalf(call);
     },
   },
-  errorAfterSuccess: { appliesTo: isMutation, inject: loseReply('io') },
+  errorAfterSuccess: { appliesTo: isMutation, injectFault: dropResponse('io') },
   lostReply: {
     appliesTo: (site) => isMutation(site) && site.volume.traits.requiresNetwork,
-    inject: loseReply('timeout'),
+    injectFault: dropResponse('timeout'),
   },
   offline: {
     appliesTo: ({ volume }) => volume.traits.requiresNetwork,
-    async inject(call, volume, harness) {
-      await leavePartialFile(call, volume);
+    async injectFault(call, volume, harness) {
+      await writePartialFile(call, volume);
       harness.setOnline(false);
       throw createInjectedError('offline');
     },
   },
   cancel: {
     appliesTo: isAnyCall,
-    inject(call, _, harness) {
+    injectFault(call, _, harness) {
       for (const { id } of harness.queue.getJobs()) harness.queue.cancel(id);
       return call.proceed();
     },
   },
   deathDuringCall: {
     appliesTo: isAnyCall,
-    async inject(call, volume, harness) {
-      await leavePartialFile(call, volume);
+    async injectFault(call, volume, harness) {
+      await writePartialFile(call, volume);
       harness.killProcess();
       return waitForever();
     },
   },
-  deathAfterCall: { appliesTo: isMutation, inject: killProcessAfterCall },
-  deathThenCancel: { appliesTo: isMutation, inject: killProcessAfterCall },
+  deathAfterCall: { appliesTo: isMutation, injectFault: killProcessAfterCall },
+  deathThenCancel: { appliesTo: isMutation, injectFault: killProcessAfterCall },
 } satisfies Record<string, FaultKind>;
 
 export interface Fault {
@@ -107,7 +107,7 @@ export class FaultInjector {
       const faultKind: FaultKind = callIndex === this.fault?.callIndex && FAULT_KINDS[this.fault.kind];
       if (!faultKind || !faultKind.appliesTo(site)) return call.proceed();
       this.hasInjected = true;
-      return faultKind.inject(call, volume, this.harness);
+      return faultKind.injectFault(call, volume, this.harness);
     });
   }
 }

@@ -18,7 +18,7 @@ export interface Trial {
   initial: Snapshot;
   /** At the instant of process death, if there was one, and else the same as `recovered`. */
   unrepaired: Snapshot;
-  /** When the job had ended, or start-up had repaired it. */
+  /** When the job had ended, or startup had repaired it. */
   recovered: Snapshot;
   /** After the user's next step: Resume, Try again or Cancel. */
   final: Snapshot;
@@ -36,7 +36,7 @@ async function waitUntilJobsEnd(harness: JobHarness) {
     await setImmediate();
     if (!harness.isOnline || harness.queue.getJobs().some((job) => job.pauseReason)) harness.setOnline(true);
   } while (harness.isProcessAlive && harness.queue.getJobs().some(isJobActive));
-  // A cleanup that the fault has hit runs again on this event.
+  // A cleanup that the fault has interrupted runs again on this event.
   harness.setOnline(true);
   await setImmediate();
 }

@@ -20,7 +20,7 @@ export const OPERATIONS = [
 
 export type OperationName = (typeof OPERATIONS)[number];
 
-/** An operation on the children of `/from`, towards `/to`. A path that ends in a slash is a directory. */
+/** An operation on the children of `/from`, toward `/to`. A path that ends in a slash is a directory. */
 export interface Scenario {
   operation: OperationName;
   sourceVariant: VolumeVariant;

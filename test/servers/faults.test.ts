@@ -63,11 +63,11 @@ describe.each([
     existingFiles = {},
   ) {
     const isUpload = direction === 'upload';
-    const phone = await createMemoryVolume(isUpload ? FILES : existingFiles);
+    const localVolume = await createMemoryVolume(isUpload ? FILES : existingFiles);
     const remote = await createServerVolume(server, isUpload ? existingFiles : FILES);
     proxy = await startProxy(server.connection.endpoint, chooseAction);
     const assignRoles = (volume) =>
-      isUpload ? { source: phone, destination: volume } : { source: volume, destination: phone };
+      isUpload ? { source: localVolume, destination: volume } : { source: volume, destination: localVolume };
 
     const jobVolumes = assignRoles(connectToVolume(server, remote, { endpoint: proxy.endpoint }));
     const { harness, jobId } = await startTransferJob({
@@ -87,9 +87,9 @@ describe.each([
   it.each([
     ['an upload is cut mid-body', 'upload', isLargeUpload, CUT_REQUEST, OUTAGE_REQUEST_COUNT],
     ['a download is cut mid-body', 'download', isLaterRange, CUT_RESPONSE, OUTAGE_REQUEST_COUNT],
-    ['the reply to an upload is lost', 'upload', isFileUpload, LOST_RESPONSE, 1],
-    ['the reply to a publication is lost', 'upload', isPublication, LOST_RESPONSE, OUTAGE_REQUEST_COUNT],
-    ['the reply to a deletion is lost', 'download', isDeletion, LOST_RESPONSE, 1],
+    ['the response to an upload is lost', 'upload', isFileUpload, LOST_RESPONSE, 1],
+    ['the response to a publication is lost', 'upload', isPublication, LOST_RESPONSE, OUTAGE_REQUEST_COUNT],
+    ['the response to a deletion is lost', 'download', isDeletion, LOST_RESPONSE, 1],
     ['the server answers 429', 'upload', isLargeUpload, TOO_MANY_REQUESTS, 2],
     ['the server answers 503', 'download', isLaterRange, UNAVAILABLE, OUTAGE_REQUEST_COUNT],
   ])('completes when %s', async (_description, direction, isMatch, action, faultCount) => {

@@ -27,7 +27,7 @@ describe.each(SERVER_KINDS)('$name', ({ startServer }) => {
   const server = setUpServer(startServer);
 
   describe.each([
-    ['the phone', createMemoryVolume],
+    ['a local volume', createMemoryVolume],
     ['a share', (tree) => createServerVolume(share, tree)],
     ['a bucket', (tree) => createServerVolume(bucket, tree)],
   ])('and %s', (_otherName, createOtherVolume) => {
@@ -127,17 +127,17 @@ describe.each(SERVER_KINDS)('$name', ({ startServer }) => {
   });
 
   it('backs up what a comparison finds missing', async () => {
-    const phone = await createMemoryVolume(SMALL_FILES);
+    const localVolume = await createMemoryVolume(SMALL_FILES);
     const backup = await createServerVolume(server, { '/docs/été/report.txt': 'report' });
-    const comparison = await compareVolumes(phone, backup);
+    const comparison = await compareVolumes(localVolume, backup);
     const selection = { entries: comparison.entries.onlyInA, sourceSide: 'A', conflictPolicy: 'skip' };
 
     for (const request of createCopyRequests(comparison, selection))
-      await createJobHarness([phone, backup]).runJob(request);
+      await createJobHarness([localVolume, backup]).runJob(request);
 
-    expect(Object.keys(getPathsByStatus(await compareVolumes(phone, backup, { basis: 'contents' })))).toEqual(
-      ['same'],
-    );
+    expect(
+      Object.keys(getPathsByStatus(await compareVolumes(localVolume, backup, { basis: 'contents' }))),
+    ).toEqual(['same']);
   });
 });
 

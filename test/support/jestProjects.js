@@ -28,7 +28,7 @@ const nodeProject = {
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES.join('|')})/)`],
 };
 
-/** Components, the whole app and the Android adapters, transformed as for the phone. */
+/** Components, the whole app and the Android adapters, transformed as for Android. */
 const androidProject = {
   ...baseProject,
   displayName: 'android',

@@ -72,28 +72,28 @@ export class JobHarness {
   async restart() {
     this.killProcess();
     this.startProcess();
-    await this.trash.load();
+    await this.trash.loadIndex();
     await this.queue.recoverInterruptedJobs();
   }
 
   private startProcess() {
     const appProcess = { isAlive: true, networkChanges: new ChangeEmitter() };
-    const blockAfterDeath = (target) =>
+    const blockAfterProcessDeath = (target) =>
       guardProvider(target, () => (appProcess.isAlive ? undefined : waitForever()));
     const getProvider = (volumeId: string) => {
       const volume = this.volumes.find((candidate) => candidate.volumeId === volumeId);
       if (!volume) throw new VolumeError('volumeUnavailable', `No volume with volumeId=${volumeId}`);
-      return blockAfterDeath(volume);
+      return blockAfterProcessDeath(volume);
     };
     this.appProcess = appProcess;
-    this.trash = createTrash({ getProvider, keyValueStore: blockAfterDeath(this.keyValueStore) });
+    this.trash = createTrash({ getProvider, keyValueStore: blockAfterProcessDeath(this.keyValueStore) });
     this.queue = createJobQueue({
       getProvider,
       network: {
         isOnline: () => this.isOnline,
         subscribe: (listener) => appProcess.networkChanges.subscribe(() => listener(this.isOnline)),
       },
-      journalStore: blockAfterDeath(this.journalStore),
+      journalStore: blockAfterProcessDeath(this.journalStore),
       trash: this.trash,
       archives: this.archives,
     });

@@ -35,7 +35,7 @@ export function truncateWrites(provider: VolumeProvider) {
   );
 }
 
-/** Holds one call before it runs. `reached` resolves when it arrives, and `release` lets it proceed. */
+/** Holds one call before it runs. `reached` resolves when it is made, and `release` lets it proceed. */
 export function blockCall(provider: VolumeProvider, method: string, callNumber = 1) {
   let markReached: () => void;
   let release: () => void;
@@ -66,6 +66,6 @@ export function omitDotFiles(provider: VolumeProvider) {
 }
 
 /** The call takes effect and then fails with `code`. */
-export function loseReply(code: VolumeErrorCode): Interceptor {
+export function dropResponse(code: VolumeErrorCode): Interceptor {
   return (call) => call.proceed().then(() => Promise.reject(createInjectedError(code)));
 }

@@ -4,7 +4,7 @@ import { useServices } from '@/hooks/useServices';
 import { type BySide, mapSides } from '@/lib/compare/Comparison';
 import { formatLocationName } from '@/lib/text/locationText';
 
-/** Names that tell the two sides apart: the directories', else the volumes', else the panes'. */
+/** Names that distinguish the two sides: the directories', else the volumes', else the panes'. */
 export function useSideNames(): BySide<string> {
   const { getLabel } = useServices().volumes;
   const paneNames = usePaneNames();

@@ -12,7 +12,7 @@ import type { ItemSelection } from '@/stores/ItemSelection';
 
 const PREVIEW_WIDTH = 224;
 const WINDOW_MARGIN = 16;
-/** Keeps the preview clear of the finger and of the target under it. */
+/** Keeps the preview from covering the pointer and the drop target. */
 const OFFSET_ABOVE_POINTER = 80;
 
 interface DragPreviewProps {

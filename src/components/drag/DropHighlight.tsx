@@ -15,7 +15,7 @@ interface DropHighlightProps {
   isFilled?: boolean;
 }
 
-/** Covers its parent while a drag is over this directory. A target that would refuse the drop stays grey. */
+/** Covers its parent while a drag is over this directory. A target that would refuse the drop stays gray. */
 export function DropHighlight({
   paneId,
   path,

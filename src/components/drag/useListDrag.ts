@@ -12,7 +12,7 @@ import { createEdgeScroller, findItemAt, type ListRefs } from './listGeometry';
 
 /**
  * Makes a pane's list a drag source and its directory rows drop targets. One gesture covers the whole list, so
- * it survives the recycling of the row that it began on. It fails when the finger moves before the long
+ * it survives the recycling of the row that it began on. It fails when the pointer moves before the long
  * press, which leaves scrolling to the list.
  */
 export function useListDrag(

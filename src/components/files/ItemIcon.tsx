@@ -14,7 +14,7 @@ interface ItemIconProps {
   fillsParent?: boolean;
 }
 
-/** A thumbnail for a local picture or video, else the icon of the item's type. */
+/** A thumbnail for a local image or video, else the icon of the item's type. */
 export function ItemIcon({ item, size = 40, fillsParent = false }: ItemIconProps): ReactElement {
   if (item.isDir) return <DirectoryIcon path={item.path} size={size} />;
 

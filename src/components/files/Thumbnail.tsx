@@ -9,7 +9,7 @@ import type { FileItem } from '@/lib/files/FileItem';
 interface ThumbnailProps {
   item: FileItem;
   size: DimensionValue;
-  /** Shown until the picture has loaded, when it cannot be decoded, and for a file that is not on the device. */
+  /** Shown until the image has loaded, when it cannot be decoded, and for a file that is not on the device. */
   fallback: ReactElement;
 }
 

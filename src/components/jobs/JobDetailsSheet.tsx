@@ -26,7 +26,7 @@ import { JobProgress } from './JobProgress';
 import { OutcomeList } from './OutcomeList';
 import { UndoButton } from './UndoButton';
 
-/** A virtualised list has no height of its own, so the sheet estimates one. */
+/** A virtualized list has no height of its own, so the sheet estimates one. */
 const SUMMARY_HEIGHT = 300;
 const OUTCOME_ROW_HEIGHT = 72;
 

@@ -16,7 +16,7 @@ const OPERATION_ICONS: Record<TransferJob['op'], IconName> = {
   extract: 'archive-arrow-up-outline',
 };
 
-/** A progress ring while the job is active, and its result afterwards. */
+/** A progress ring while the job is active, and its result afterward. */
 export function JobIndicator({ job }: { job: TransferJob }): ReactElement {
   const progress = getJobProgress(job) ?? 0;
   if (job.pauseReason) return <ProgressRing progress={progress} icon="pause" color="outline" />;

@@ -7,7 +7,7 @@ import { requestPermanentDelete, retryJob } from '@/stores/commands/jobCommands'
 interface JobButtons {
   /** Cancel keeps its position, so that a double tap on Pause or Resume cannot reach it. */
   allButtons: PillButtonProps[];
-  /** The one that the strip has room for. */
+  /** The one that the strip has space for. */
   primaryButton: PillButtonProps | null;
 }
 

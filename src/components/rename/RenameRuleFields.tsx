@@ -40,7 +40,7 @@ function findFirstNumberError(text: string): string | null {
   return parseWholeNumber(text) === null ? 'Enter a whole number' : null;
 }
 
-/** Shows one tab at a time, which leaves room for the preview above the keyboard. All tabs apply together. */
+/** Shows one tab at a time, which leaves space for the preview above the keyboard. All tabs apply together. */
 export function RenameRuleFields({ control }: FieldsProps): ReactElement {
   const [tab, setTab] = useState<FieldTab>('replace');
   const fieldProps = { control, style: styles.field };

@@ -5,7 +5,7 @@ import { barStyles } from './barStyles';
 import { ToolbarButton } from './ToolbarButton';
 import { useItemActions } from './useItemActions';
 
-/** Between the stacked panes, within a thumb's reach of both. */
+/** Between the stacked panes, adjacent to both. */
 export function MiddleToolbar(): ReactElement {
   return (
     <View role="toolbar" collapsable={false} style={[barStyles.bar, styles.bar]}>

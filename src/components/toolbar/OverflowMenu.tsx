@@ -13,7 +13,7 @@ import { PANE_IDS } from '@/stores/PaneState';
 import { useSelectionMenuActions } from './useSelectionMenuActions';
 
 interface OverflowMenuProps {
-  /** The toolbar actions for which the bar has no room. */
+  /** The toolbar actions for which the bar has no space. */
   displacedActions: Action[];
 }
 

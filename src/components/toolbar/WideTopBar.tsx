@@ -33,7 +33,7 @@ export function WideTopBar(): ReactElement {
           key={action.label}
           action={action}
           hasLabel={hasLabels}
-          style={hasLabels ? styles.labelledButton : styles.iconButton}
+          style={hasLabels ? styles.labeledButton : styles.iconButton}
         />
       ))}
       <OverflowMenu displacedActions={displacedActions} />
@@ -42,6 +42,6 @@ export function WideTopBar(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  labelledButton: { minWidth: 60, paddingHorizontal: 6 },
+  labeledButton: { minWidth: 60, paddingHorizontal: 6 },
   iconButton: { minWidth: MIN_TOUCH_TARGET },
 });

@@ -2,7 +2,7 @@ import { MIN_TOUCH_TARGET } from '@/constants/layout';
 
 const FULL_TITLE_WIDTH = 200;
 const COMPACT_TITLE_WIDTH = 112;
-const LABELLED_ACTIONS_WIDTH = 640;
+const LABELED_ACTIONS_WIDTH = 640;
 const ICON_ACTIONS_WIDTH = 10 * MIN_TOUCH_TARGET;
 
 export interface WideToolbarFit {
@@ -11,12 +11,12 @@ export interface WideToolbarFit {
   hasPaneActions: boolean;
 }
 
-/** As the bar narrows, the title goes first, then the labels, then the last three actions. */
+/** As the bar narrows, the title is omitted first, then the labels, then the last three actions. */
 export function fitWideToolbar(barWidth: number): WideToolbarFit {
   const availableWidth = barWidth - MIN_TOUCH_TARGET;
   return {
-    hasFullTitle: availableWidth >= FULL_TITLE_WIDTH + LABELLED_ACTIONS_WIDTH,
-    hasLabels: availableWidth >= COMPACT_TITLE_WIDTH + LABELLED_ACTIONS_WIDTH,
+    hasFullTitle: availableWidth >= FULL_TITLE_WIDTH + LABELED_ACTIONS_WIDTH,
+    hasLabels: availableWidth >= COMPACT_TITLE_WIDTH + LABELED_ACTIONS_WIDTH,
     hasPaneActions: availableWidth >= COMPACT_TITLE_WIDTH + ICON_ACTIONS_WIDTH,
   };
 }

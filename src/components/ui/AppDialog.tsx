@@ -14,7 +14,7 @@ interface AppDialogProps {
   title: string;
   /** The buttons after Cancel. */
   buttons?: ReactNode;
-  /** For a dialog whose typed text or running work a stray tap must not discard. */
+  /** For a dialog whose typed text or running work an accidental tap must not discard. */
   ignoresOutsideTap?: boolean;
   children: ReactNode;
 }

@@ -22,15 +22,15 @@ interface BottomSheetProps {
   label: string;
   /** Replaces `label` as the title. Dragging it down closes the sheet. */
   header?: ReactNode;
-  /** Scrollable content, which shrinks to the room that is left. */
+  /** Scrollable content, which shrinks to the remaining height. */
   children: ReactNode;
   /** The buttons after the dismiss button. */
   footer?: ReactNode;
   /** Adds a row of buttons that stays visible below the content. */
   dismissLabel?: 'Cancel' | 'Close';
-  /** For a sheet whose typed text a stray tap or swipe must not discard. */
+  /** For a sheet whose typed text an accidental tap or swipe must not discard. */
   ignoresOutsideTap?: boolean;
-  /** Fills the window's height, for content that is a virtualised list. */
+  /** Fills the window's height, for content that is a virtualized list. */
   isFullHeight?: boolean;
 }
 

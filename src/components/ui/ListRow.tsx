@@ -19,7 +19,7 @@ export interface ListRowProps extends AccessibilityProps {
   onAccessibilityAction?(): void;
 }
 
-/** A picture, up to two lines of text and an accessory. With `onPress`, the whole row is one control. */
+/** An icon, up to two lines of text and an accessory. With `onPress`, the whole row is one control. */
 export function ListRow({
   title,
   isTitleTruncated = false,

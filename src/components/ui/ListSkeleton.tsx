@@ -6,7 +6,7 @@ import { MOTION_DURATION_MS, RADII } from '@/constants/layout';
 import { useColors } from '@/hooks/useColors';
 
 const NAME_WIDTHS = ['48%', '66%', '38%', '58%', '44%'] as const;
-/** A listing that arrives sooner shows no flash of placeholder rows. */
+/** A listing that loads sooner shows no flash of placeholder rows. */
 const APPEAR_DELAY_MS = 150;
 
 export function ListSkeleton(): ReactElement {

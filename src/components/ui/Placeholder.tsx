@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 
-/** Below this free height in dp, the picture gives its room to the text and the buttons. */
+/** Below this free height in dp, the icon is omitted, so that the text and the buttons fit. */
 const MIN_HEIGHT_FOR_ICON = 216;
 
 interface PlaceholderProps {
@@ -18,7 +18,7 @@ interface PlaceholderProps {
   children?: ReactNode;
 }
 
-/** The centred content of an empty, failed or offline page or pane. */
+/** The centered content of an empty, failed or offline page or pane. */
 export function Placeholder({
   icon,
   title,

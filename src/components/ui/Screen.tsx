@@ -14,7 +14,7 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** A single-column page: clear of the system bars, centred on a wide window, with the snackbar at its bottom. */
+/** A single-column page: inset from the system bars, centered on a wide window, with the snackbar at its bottom. */
 export function Screen({ avoidsKeyboard = false, footer, children }: ScreenProps): ReactElement {
   return (
     <KeyboardAvoidingView enabled={avoidsKeyboard} behavior="padding" style={styles.fill}>

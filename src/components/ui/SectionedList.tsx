@@ -23,7 +23,7 @@ interface SectionedListProps<Item> {
   renderItem(item: Item): ReactElement;
 }
 
-/** A virtualised list with section titles. */
+/** A virtualized list with section titles. */
 export function SectionedList<Item>({
   sections,
   header,

@@ -29,7 +29,7 @@ export interface TextFieldProps<Values extends FieldValues, Output> extends Inpu
   /** Shown below the field while it has no error. */
   hint?: string;
   isSecret?: boolean;
-  /** The colour behind the field, which its floating label must match. */
+  /** The color behind the field, which its floating label must match. */
   background?: ColorRole;
   style?: StyleProp<ViewStyle>;
   /** Returns the message to show, or null for a valid value. A form with a resolver does not need it. */

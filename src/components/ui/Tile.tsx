@@ -13,7 +13,7 @@ interface TileProps extends Omit<ListRowProps, 'leading'> {
   isSelected?: boolean;
 }
 
-/** A rounded, filled row that stands for a storage location. */
+/** A rounded, filled row that represents a storage location. */
 export function Tile({
   icon,
   isSelected = false,

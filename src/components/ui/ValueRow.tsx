@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 interface ValueRowProps {
   label: string;
   value?: string;
-  /** A control beside the value, or in its place. */
+  /** A control beside the value, or instead of it. */
   children?: ReactNode;
 }
 

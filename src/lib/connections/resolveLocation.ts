@@ -5,7 +5,7 @@ import type { Address } from './parseAddress';
 
 export type RemoteLocation = Pick<Connection, 'endpoint' | 'container' | 'rootPath'>;
 
-/** A pasted address can repeat, or stand in for, what the other two fields hold. */
+/** A pasted address can repeat, or replace, what the other two fields hold. */
 export interface TypedLocation {
   address: Address;
   containerSegments: string[];
@@ -74,7 +74,7 @@ function joinOverlapping(first: string[], second: string[]): string[] {
   return [...first, ...second.slice(first.length - findSequence(first, second))];
 }
 
-/** Where `sequence` starts in `segments`, which may cut it short. `segments.length` when it does not occur. */
+/** Where `sequence` starts in `segments`, whose end may truncate it. `segments.length` when it does not occur. */
 function findSequence(segments: string[], sequence: string[]): number {
   const startIndex = segments.findIndex((_segment, index) =>
     segments.slice(index, index + sequence.length).every((segment, offset) => segment === sequence[offset]),

@@ -12,7 +12,7 @@ export interface ChecksumOptions {
 }
 
 /**
- * The SHA-256 of a file in lower-case hex. Hashing in JavaScript is slower than a download on the phone, so a
+ * The SHA-256 of a file in lower-case hex. Hashing in JavaScript is slower than a download under Hermes, so a
  * file that `provider` cannot hash goes through the cache of opened files, whose size limit applies.
  */
 export async function computeChecksum(item: FileItem, options: ChecksumOptions): Promise<string> {

@@ -45,7 +45,7 @@ export function getFileCategory(name: string): FileCategory {
   return isArchiveName(name) ? 'archive' : 'other';
 }
 
-/** A file that is named like an archive, or whose name does not tell. The engine detects the real format. */
+/** A file that is named like an archive, or whose name has no known type. The engine detects the real format. */
 export function isPossibleArchive({ isDir, name }: FileItem): boolean {
   return !isDir && ['archive', 'other'].includes(getFileCategory(name));
 }

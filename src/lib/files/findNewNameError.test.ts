@@ -18,7 +18,7 @@ describe('findNewNameError', () => {
     ['é'.repeat(128), 'This name is too long'],
     ['CAFE\u0301', 'That name is already taken'],
     ['Trip #2 [draft] 🎉', null],
-  ])('answers name %# with its message', (name, expectedMessage) => {
+  ])('returns the expected message for name %#', (name, expectedMessage) => {
     expect(findNewNameError(name, CONTEXT)).toBe(expectedMessage);
   });
 });

@@ -6,7 +6,7 @@ export interface NameRules {
 
 export type NameViolation = 'empty' | 'reserved' | 'illegalCharacter' | 'illegalEnding' | 'tooLong';
 
-export const MAX_NAME_BYTE_COUNT = 255;
+const MAX_NAME_BYTE_COUNT = 255;
 
 const ILLEGAL_CHARACTERS = /[/\u0000]/g;
 const ILLEGAL_FAT_CHARACTERS = /["*/:<>?\\|\u0000-\u001f\u007f]/g;

@@ -72,7 +72,7 @@ export class Job {
     const summary = summarizeResults(journal, progress.outcomes);
     // These two count work that a failure or a cancel can roll back.
     const isRolledBack = ['zip', 'extract'].includes(this.snapshot.op) && summary.createdPaths.length === 0;
-    this.finish({
+    this.publishFinalSnapshot({
       ...progress.counters,
       ...(isRolledBack && { bytesDone: 0, filesDone: 0 }),
       ...summary,
@@ -97,7 +97,7 @@ export class Job {
     const journalReady = inverseRequest ? journal.saveHeader() : Promise.resolve();
     const { state, error } = await runAndCleanUp(operation, jobParts, this.services, journalReady);
     const { outcomes } = inverseRequest ? summarizeResults(journal, progress.outcomes) : progress;
-    this.finish({
+    this.publishFinalSnapshot({
       state: state === 'cancelled' ? 'cancelled' : 'undone',
       error,
       outcomes: [...this.snapshot.outcomes, ...outcomes],
@@ -155,7 +155,7 @@ export class Job {
     void this.journal.saveHeader({ progress: { filesDone, filesTotal, bytesDone, bytesTotal } });
   }
 
-  private finish(changes: Partial<TransferJob>): void {
+  private publishFinalSnapshot(changes: Partial<TransferJob>): void {
     this.updateSnapshot({
       ...changes,
       isScanning: false,

@@ -7,7 +7,7 @@ export interface JobQueue {
   getJobs(): TransferJob[];
   /** State changes are reported at once, progress a few times a second. Returns the function that unsubscribes. */
   subscribe(listener: () => void): () => void;
-  /** Reads the journals at start-up: repairs interrupted overwrites and lists their jobs as paused. */
+  /** Reads the journals at startup: repairs interrupted overwrites and lists their jobs as paused. */
   recoverInterruptedJobs(): Promise<void>;
   /** Returns the job's id. Throws `destinationInsideSource` for a directory sent into itself. */
   enqueue(request: JobRequest, secrets?: JobSecrets): string;

@@ -11,7 +11,7 @@ export function admitJobs(jobs: Job[]): void {
     const { isAdmitted, pauseReason, signal } = job.control;
     if (isAdmitted || pauseReason !== null || signal.aborted) continue;
     if (!activeJobs.some((other) => other.control.isAdmitted && areCompeting(job, other))) {
-      job.control.admit();
+      job.control.admitJob();
     }
   }
 }

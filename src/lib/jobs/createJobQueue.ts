@@ -1,5 +1,5 @@
 import { ChangeEmitter } from '@/lib/async/ChangeEmitter';
-import { waitAtMost } from '@/lib/async/waitAtMost';
+import { waitWithTimeout } from '@/lib/async/waitWithTimeout';
 
 import { admitJobs } from './admitJobs';
 import { assertValidRequest } from './assertValidRequest';
@@ -57,11 +57,11 @@ export function createJobQueue(dependencies: JobDependencies): JobQueue {
     for (const journal of journals) {
       if (!journal.header.hasEnded) addJob(journal).control.pause('interrupted');
     }
-    await waitAtMost(Promise.all(cleanups), CLEANUP_TIMEOUT_MS);
+    await waitWithTimeout(Promise.all(cleanups), CLEANUP_TIMEOUT_MS);
   }
 
-  async function takeOverJournal(failedJournal: Journal, journal: Journal): Promise<void> {
-    await cleanupQueue.withdraw(failedJournal);
+  async function transferJournal(failedJournal: Journal, journal: Journal): Promise<void> {
+    await cleanupQueue.removeJournal(failedJournal);
     await copyRecords(failedJournal, journal);
     await failedJournal.file.deleteFile();
   }
@@ -80,7 +80,7 @@ export function createJobQueue(dependencies: JobDependencies): JobQueue {
 
     enqueue(request, secrets) {
       assertValidRequest(request, getProvider);
-      // A card announces its return with no event.
+      // Android sends no event when a card is reinserted.
       cleanupQueue.retryAll();
       const journal = createJournal(journalStore, request);
       return startJob(addJob(journal, secrets, () => journal.saveHeader()));
@@ -114,7 +114,7 @@ export function createJobQueue(dependencies: JobDependencies): JobQueue {
       jobsById.delete(jobId);
       const { request, requestedAt } = failedJob.journal.header;
       const journal = createJournal(journalStore, request, requestedAt);
-      return startJob(addJob(journal, secrets, () => takeOverJournal(failedJob.journal, journal)));
+      return startJob(addJob(journal, secrets, () => transferJournal(failedJob.journal, journal)));
     },
 
     async undo(jobId) {

@@ -6,7 +6,7 @@ import { getParentPath } from '@/lib/files/paths';
 import type { JobQueue } from './JobQueue';
 import type { TransferJob } from './TransferJob';
 
-/** Failures of the item or the volume itself, which a permanent delete would meet too. */
+/** Failures of the item or the volume itself, which a permanent delete would also cause. */
 const NON_TRASH_ERROR_CODES: (ErrorCode | null)[] = [
   'notFound',
   'readOnly',

@@ -5,7 +5,7 @@ import { isConnectivityError, VolumeError } from '@/lib/volumes/VolumeError';
 import { JobError } from './JobError';
 import type { OperationContext } from './OperationContext';
 
-/** A failure of one item, after which the job goes on with the rest. */
+/** A failure of one item, after which the job continues with the rest. */
 export function isItemError(error: unknown): boolean {
   return (error instanceof VolumeError || error instanceof JobError) && !isConnectivityError(error);
 }
@@ -36,7 +36,7 @@ export async function runItem<Result>(
   }
 }
 
-/** A rejection handler for a step whose failure does no harm, such as keeping a date. */
+/** A rejection handler for a step whose failure can be ignored, such as setting `modifiedAt`. */
 export function ignoreItemError(error: unknown): undefined {
   if (!isItemError(error)) throw error;
 }

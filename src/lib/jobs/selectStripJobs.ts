@@ -7,8 +7,8 @@ const PLAIN_RESULT_DURATION_MS = 5000;
 const NOTABLE_RESULT_DURATION_MS = 20_000;
 
 /**
- * The rows of the jobs strip: the latest result while it is fresh, then the active jobs, running ones first.
- * When there is only one row, a result soon gives it back to an active job.
+ * The rows of the jobs strip: the latest result until its deadline, then the active jobs, running ones first.
+ * When there is only one row, an active job soon replaces the result.
  */
 export function selectStripJobs(jobs: TransferJob[], now: number, maxRowCount: number): TransferJob[] {
   const activeJobs = jobs

@@ -11,7 +11,7 @@ async function createVolumes() {
 }
 
 describe('downloadToCache', () => {
-  it('caches two versions of one name apart', async () => {
+  it('caches two versions of one name separately', async () => {
     const { item: olderItem, ...volumes } = await createVolumes();
     await writeFileTree(volumes.provider, { '/a:b.txt': 'new' });
 

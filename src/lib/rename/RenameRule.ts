@@ -1,10 +1,7 @@
-export const LETTER_CASES = ['unchanged', 'lower', 'upper', 'title'] as const;
+export type LetterCase = 'unchanged' | 'lower' | 'upper' | 'title';
 
 /** `replace` puts the number in place of the old name. */
-export const NUMBER_POSITIONS = ['none', 'before', 'after', 'replace'] as const;
-
-export type LetterCase = (typeof LETTER_CASES)[number];
-export type NumberPosition = (typeof NUMBER_POSITIONS)[number];
+export type NumberPosition = 'none' | 'before' | 'after' | 'replace';
 
 /** Applied in this order: find and replace, letter case, number, prefix and suffix. */
 export interface RenameRule {

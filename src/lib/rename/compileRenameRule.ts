@@ -11,13 +11,14 @@ export interface NameParts {
 /** `index` is the item's position among the renamed items. */
 export type NameTransform = (parts: NameParts, isDir: boolean, index: number) => NameParts;
 
-const WORDS = /[^\s_.([-]+/g;
+const WORD_PATTERN = /[^\s_.([-]+/g;
 
 const CASE_CONVERTERS: Record<LetterCase, (text: string) => string> = {
   unchanged: (text) => text,
   lower: (text) => text.toLowerCase(),
   upper: (text) => text.toUpperCase(),
-  title: (text) => text.toLowerCase().replace(WORDS, (word) => word.charAt(0).toUpperCase() + word.slice(1)),
+  title: (text) =>
+    text.toLowerCase().replace(WORD_PATTERN, (word) => word.charAt(0).toUpperCase() + word.slice(1)),
 };
 
 export function compileRenameRule(rule: RenameRule, itemCount: number): NameTransform {

@@ -2,7 +2,7 @@ import { splitPath } from '@/lib/files/paths';
 
 import { MAX_HIT_COUNT, type SearchHit } from './SearchRun';
 
-/** Keeps the `MAX_HIT_COUNT` hits nearest to the root, whatever the order in which they arrive. */
+/** Keeps the `MAX_HIT_COUNT` hits nearest to the root, whatever the order in which they are added. */
 export class NearestHitList {
   hitCount = 0;
   hasOverflowed = false;

@@ -4,6 +4,6 @@ export interface JournalStore {
   appendText(name: string, text: string): Promise<void>;
   readText(name: string): Promise<string>;
   listNames(): Promise<string[]>;
-  /** Resolves when the file is already gone. */
+  /** Resolves when the file does not exist. */
   deleteFile(name: string): Promise<void>;
 }

@@ -9,7 +9,7 @@ export interface StoredFormat<Value> {
 }
 
 /** Text that fails to parse is copied to this prefix plus its key, so that the next save does not destroy it. */
-export const UNREADABLE_KEY_PREFIX = 'unreadable/';
+const UNREADABLE_KEY_PREFIX = 'unreadable/';
 
 /** Resolves to null when the key is absent, or its value is corrupt or of another version. Never rejects. */
 export async function loadStoredValue<Value>(

@@ -89,7 +89,7 @@ export function describeRemainingTime({ bytesPerSecond, bytesDone, bytesTotal }:
   return bytesPerSecond ? `${formatDuration((bytesTotal - bytesDone) / bytesPerSecond)} left` : null;
 }
 
-/** The line below a job's title: its progress while it is active, and its result afterwards. */
+/** The line below a job's title: its progress while it is active, and its result afterward. */
 export function describeJobStatus(job: TransferJob, { includesSpeed = true } = {}): string {
   if (!isJobActive(job)) return describeJobResult(job);
   return (

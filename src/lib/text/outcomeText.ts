@@ -31,7 +31,7 @@ export function describeOutcome(outcome: ItemOutcome): string {
   }
 }
 
-/** `1 skipped as unsafe · 2 renamed`, or the empty string when every item went as asked. */
+/** `1 skipped as unsafe · 2 renamed`, or the empty string when there is nothing to report. */
 export function summarizeOutcomes({ outcomes, skippedUnsafe }: TransferJob): string {
   function countOutcomes(kind: ItemOutcome['kind']): number {
     return outcomes.filter((outcome) => outcome.kind === kind).length;

@@ -9,12 +9,12 @@ export interface Trash {
   /** Returns the function that unsubscribes. */
   subscribe(listener: () => void): () => void;
   /** Reads the stored index. Touches no volume. */
-  load(): Promise<void>;
+  loadIndex(): Promise<void>;
   /**
-   * Aligns the index with the volume: drops entries whose item is gone, adopts the records of an earlier
+   * Aligns the index with the volume: drops entries whose item is missing, adopts the records of an earlier
    * installation, and counts directory sizes. The entries of an unavailable volume are kept.
    */
-  synchronize(volumeId: string): Promise<void>;
+  synchronizeIndex(volumeId: string): Promise<void>;
   /**
    * Deletes the entries older than `retentionDays` on each volume that is available. An age that is off by
    * more than a year suggests a wrong clock, and restarts the entry's retention period instead.
@@ -27,9 +27,9 @@ export interface Trash {
 /** What delete and restore jobs need as well. They pass their own `provider`, which pauses and cancels. */
 export interface TrashStore extends Trash {
   hasEntry(entryId: string): Promise<boolean>;
-  /** Keeps `purgeExpired` away from entries that the user has asked to restore, until the process ends. */
+  /** Exempts from `purgeExpired` the entries that the user has asked to restore, until the process ends. */
   exemptFromPurge(entries: TrashEntry[]): void;
-  /** Creates the entry's record and empty container. `synchronize` leaves them alone until `reconcileEntry`. */
+  /** Creates the entry's record and empty container. `synchronizeIndex` ignores them until `reconcileEntry`. */
   prepareEntry(provider: VolumeProvider, entry: TrashEntry): Promise<void>;
   /** Indexes the entry when its item is in the trash. Otherwise removes the entry, its container and its record. */
   reconcileEntry(provider: VolumeProvider, entry: TrashEntry): Promise<void>;

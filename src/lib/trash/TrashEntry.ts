@@ -10,7 +10,7 @@ export interface TrashEntry {
   deletedAt: number;
   /** Replaces `deletedAt` for the purge, after the device's clock was found to be wrong. */
   retentionStartedAt?: number;
-  /** In bytes. A directory's size is 0 until `Trash.synchronize` has counted it. */
+  /** In bytes. A directory's size is 0 until `Trash.synchronizeIndex` has counted it. */
   size: number;
   isDir: boolean;
 }

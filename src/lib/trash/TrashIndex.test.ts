@@ -17,7 +17,7 @@ async function createFullIndex() {
   const { keyValueStore, storedValues } = createJobHarness([]);
   const index = new TrashIndex(keyValueStore);
   for (let entryIndex = 0; entryIndex < 10_000; entryIndex += 1) index.setEntry(createEntry(entryIndex));
-  await index.save();
+  await index.saveEntries();
   return { index, keyValueStore, storedValues };
 }
 
@@ -35,7 +35,7 @@ describe('an index of 10,000 entries with 300-byte paths', () => {
     const setItem = jest.spyOn(keyValueStore, 'setItem');
 
     index.removeEntry(index.sortedEntries[5000].id);
-    await index.save();
+    await index.saveEntries();
 
     expect(setItem).toHaveBeenCalledTimes(1);
   });
@@ -45,7 +45,7 @@ describe('an index of 10,000 entries with 300-byte paths', () => {
     storedValues.set([...storedValues.keys()][0], '{');
     const index = new TrashIndex(keyValueStore);
 
-    await index.load();
+    await index.loadEntries();
 
     expect(index.sortedEntries).toHaveLength(9800);
   });

@@ -26,7 +26,7 @@ interface Page {
 /** The entries of all volumes, stored in pages so that a change rewrites only its own page. */
 export class TrashIndex {
   readonly changes = new ChangeEmitter();
-  /** Newest first, as of the last `save`. */
+  /** Newest first, as of the last `saveEntries`. */
   sortedEntries: TrashEntry[] = [];
   private readonly pages: Page[] = [];
   private readonly pagesByEntryId = new Map<string, Page>();
@@ -37,7 +37,7 @@ export class TrashIndex {
   constructor(private readonly store: KeyValueStore) {}
 
   /** Reads the store only on the first call. */
-  load(): Promise<void> {
+  loadEntries(): Promise<void> {
     this.loading ??= this.loadPages().catch(logStoreError);
     return this.loading;
   }
@@ -60,7 +60,7 @@ export class TrashIndex {
     this.changedPages.add(page);
   }
 
-  save(): Promise<void> {
+  saveEntries(): Promise<void> {
     if (this.changedPages.size > 0) this.publishEntries();
     for (const page of this.changedPages) {
       this.lastSave = this.lastSave.then(() => this.savePage(page)).catch(logStoreError);
@@ -114,7 +114,7 @@ function getPageFormat(key: string): StoredFormat<StoredEntry[]> {
   return { key, version: TRASH_FORMAT_VERSION, schema: z.array(storedEntrySchema) };
 }
 
-/** Nothing is lost: `Trash.synchronize` rebuilds the index from the records on the volumes. */
+/** Nothing is lost: `Trash.synchronizeIndex` rebuilds the index from the records on the volumes. */
 function logStoreError(error: unknown): void {
   console.warn('Cannot access the trash index in the key-value store', error);
 }

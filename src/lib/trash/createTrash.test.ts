@@ -14,11 +14,11 @@ async function trashItems(paths = ['/a']) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-describe('synchronize', () => {
+describe('synchronizeIndex', () => {
   it('counts the size of a directory', async () => {
     const { volume, harness } = await trashItems(['/x']);
 
-    await harness.trash.synchronize(volume.volumeId);
+    await harness.trash.synchronizeIndex(volume.volumeId);
 
     expect(harness.trash.getEntries()).toMatchObject([{ size: 5 }]);
   });
@@ -27,7 +27,7 @@ describe('synchronize', () => {
     const { volume, harness, entries } = await trashItems();
     await volume.delete(await getItem(volume, entries[0].trashPath));
 
-    await harness.trash.synchronize(volume.volumeId);
+    await harness.trash.synchronizeIndex(volume.volumeId);
 
     expect([harness.trash.getEntries(), await volume.list('/.trash')]).toEqual([[], []]);
   });
@@ -37,7 +37,7 @@ describe('synchronize', () => {
     harness.storedValues.clear();
     await harness.restart();
 
-    await harness.trash.synchronize(volume.volumeId);
+    await harness.trash.synchronizeIndex(volume.volumeId);
 
     expect(harness.trash.getEntries()).toEqual(entries);
   });
@@ -48,18 +48,18 @@ describe('synchronize', () => {
     const volume = await createVolume('phone', { '/.trash/x1.json': record, '/.trash/x1/a': 'a' });
     const { trash } = createJobHarness([volume]);
 
-    await trash.synchronize(volume.volumeId);
+    await trash.synchronizeIndex(volume.volumeId);
 
     expect(trash.getEntries()).toEqual([]);
   });
 
-  it('leaves alone the container of an item that is about to be moved in', async () => {
+  it('keeps the container of an item that is about to be moved in', async () => {
     const { volume, reached, release } = blockCall(await createVolume('phone', { '/a': 'a' }), 'rename');
     const harness = createJobHarness([volume]);
     const deletion = runDeleteJob(volume, ['/a'], { harness });
     await reached;
 
-    await harness.trash.synchronize(volume.volumeId);
+    await harness.trash.synchronizeIndex(volume.volumeId);
     release();
 
     expect((await deletion).job.state).toBe('done');
@@ -122,7 +122,7 @@ describe('purgeExpired', () => {
     await writeFileTree(volume, foreignTree);
     advanceDays(31);
 
-    await harness.trash.synchronize(volume.volumeId);
+    await harness.trash.synchronizeIndex(volume.volumeId);
     await harness.trash.purgeExpired(30);
 
     expect(await readTextTree(volume, '/.trash')).toEqual(foreignTree);
@@ -134,13 +134,13 @@ describe('purgeExpired', () => {
       'reports every path as missing',
       (card) => [failEveryCall(Object.assign(card, { stat: async () => null }), 'test', 'volumeUnavailable')],
     ],
-  ])('keeps the entries of a card that %s at start-up', async (_, getVolumes) => {
+  ])('keeps the entries of a card that %s at startup', async (_, getVolumes) => {
     const { volume, harness, entries } = await trashItems();
     harness.volumes = getVolumes(volume);
     advanceDays(31);
     await harness.restart();
 
-    await harness.trash.synchronize(volume.volumeId);
+    await harness.trash.synchronizeIndex(volume.volumeId);
     await harness.trash.purgeExpired(30);
 
     expect(harness.trash.getEntries()).toEqual(entries);

@@ -27,15 +27,15 @@ export function createTrash({ getProvider, keyValueStore }: TrashDependencies): 
   const pendingIds = new Set<string>();
   const purgeExemptIds = new Set<string>();
 
-  async function synchronize(volumeId: string): Promise<void> {
-    await index.load();
+  async function synchronizeIndex(volumeId: string): Promise<void> {
+    await index.loadEntries();
     const provider = getProvider(volumeId);
     await synchronizeVolume(provider, index, pendingIds);
     await countDirectorySizes(provider, index);
   }
 
   async function deleteForever(entries: TrashEntry[]): Promise<void> {
-    await index.load();
+    await index.loadEntries();
     const yieldWhenDue = createTimeSlicer();
     const availableVolumeIds = new Set<string>();
     const errors: unknown[] = [];
@@ -52,12 +52,12 @@ export function createTrash({ getProvider, keyValueStore }: TrashDependencies): 
       await deleteEntry(entry).catch((error: unknown) => errors.push(error));
       await yieldWhenDue();
     }
-    await index.save();
+    await index.saveEntries();
     if (errors.length > 0) throw errors[0];
   }
 
   async function purgeExpired(retentionDays: number): Promise<void> {
-    await index.load();
+    await index.loadEntries();
     const now = dayjs();
     const expiryTime = now.subtract(retentionDays, 'day').valueOf();
     const maxPlausibleAgeMs = now.diff(dayjs(expiryTime).subtract(MAX_PLAUSIBLE_OVERDUE_DAYS, 'day'));
@@ -76,11 +76,11 @@ export function createTrash({ getProvider, keyValueStore }: TrashDependencies): 
   return {
     getEntries: () => index.sortedEntries,
     subscribe: (listener) => index.changes.subscribe(listener),
-    load: () => index.load(),
-    synchronize: (volumeId) => synchronize(volumeId).catch(ignoreVolumeError),
+    loadIndex: () => index.loadEntries(),
+    synchronizeIndex: (volumeId) => synchronizeIndex(volumeId).catch(ignoreVolumeError),
     deleteForever,
     purgeExpired,
-    hasEntry: (entryId) => index.load().then(() => index.hasEntry(entryId)),
+    hasEntry: (entryId) => index.loadEntries().then(() => index.hasEntry(entryId)),
 
     exemptFromPurge(entries) {
       for (const { id } of entries) purgeExemptIds.add(id);
@@ -92,11 +92,11 @@ export function createTrash({ getProvider, keyValueStore }: TrashDependencies): 
     },
 
     async reconcileEntry(provider, entry) {
-      await index.load();
+      await index.loadEntries();
       pendingIds.delete(entry.id);
       await reconcileEntry(provider, index, entry);
     },
 
-    saveIndex: () => index.save(),
+    saveIndex: () => index.saveEntries(),
   };
 }

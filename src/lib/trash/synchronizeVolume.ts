@@ -10,12 +10,12 @@ import { deleteEntryFiles, readRecord } from './trashFiles';
 import type { TrashIndex } from './TrashIndex';
 import { getRecordPath } from './trashLayout';
 
-/** A rejection handler for maintenance, which the next start-up or visit to the trash repeats. */
+/** A rejection handler for maintenance, which the next startup or visit to the trash repeats. */
 export function ignoreVolumeError(error: unknown): void {
   if (!(error instanceof VolumeError)) throw error;
 }
 
-/** Indexes the entry when its item exists, and otherwise removes every trace of it. */
+/** Indexes the entry when its item exists, and otherwise removes its index entry, container and record. */
 export async function reconcileEntry(
   provider: VolumeProvider,
   index: TrashIndex,
@@ -51,7 +51,7 @@ export async function synchronizeVolume(
   await forEachOnVolume(provider, children, async (child) => {
     if (!indexedRecordPaths.has(child.path)) await reconcileUnlessPending(await readRecord(provider, child));
   });
-  await index.save();
+  await index.saveEntries();
 }
 
 export async function countDirectorySizes(provider: VolumeProvider, index: TrashIndex): Promise<void> {
@@ -63,7 +63,7 @@ export async function countDirectorySizes(provider: VolumeProvider, index: Trash
     }
     if (size > 0 && index.hasEntry(entry.id)) index.setEntry({ ...entry, size });
   });
-  await index.save();
+  await index.saveEntries();
 }
 
 function getVolumeEntries(provider: VolumeProvider, index: TrashIndex): TrashEntry[] {

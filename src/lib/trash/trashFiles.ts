@@ -26,7 +26,7 @@ const recordSchema = z.object({
   entry: storedEntrySchema,
 });
 
-/** The record comes first, so that no container ever lacks the proof that it is Bifold's. */
+/** The record comes first, so that every container can be identified as Bifold's. */
 export async function createEntryFiles(provider: VolumeProvider, entry: TrashEntry): Promise<void> {
   const path = getRecordPath(entry.id);
   const record = { app: 'bifold', version: TRASH_FORMAT_VERSION, entry: toStoredEntry(entry) };

@@ -40,7 +40,7 @@ export interface WriteOptions extends CallOptions {
   onProgress?: (writtenByteCount: number) => void;
   /**
    * Makes an atomic write reject with `alreadyExists` instead of replacing a file, where the server can check
-   * that. The file can be this call's own, stored by an attempt whose reply was lost.
+   * that. The file can be this call's own, stored by an attempt whose response was lost.
    */
   isExclusive?: boolean;
   /**
@@ -96,7 +96,7 @@ export interface VolumeProvider {
 
   /**
    * Deletes one file (one version, in a bucket), or a directory that is known to be empty, else rejects with
-   * `notEmpty`. Resolves when the item is already gone.
+   * `notEmpty`. Resolves when the item does not exist.
    */
   delete(item: FileItem, options?: CallOptions): Promise<void>;
 

@@ -25,7 +25,7 @@ export interface ScanProgress {
 
 /**
  * The life cycle that search, compare and size counting share. Resolves to the final snapshot, also after an
- * abort or a `VolumeError`. `createResults` must return data that `scan` does not modify afterwards.
+ * abort or a `VolumeError`. `createResults` must return data that `scan` does not modify afterward.
  */
 export async function runScan<Results>(
   scan: (progress: ScanProgress) => Promise<void>,

@@ -68,7 +68,7 @@ describe('the WebView engine host', () => {
     expect(listener.onMessage).toHaveBeenCalledWith('ready');
   });
 
-  it('refuses a navigation without handing it to the browser', async () => {
+  it('refuses a navigation without passing it to the browser', async () => {
     await startEngine();
 
     await emitNativeEvent('onShouldStartLoadWithRequest', { url: 'intent://example', lockIdentifier: 1 });
@@ -77,7 +77,7 @@ describe('the WebView engine host', () => {
     expect(Linking.canOpenURL).not.toHaveBeenCalled();
   });
 
-  it('reports a crash when the render process is gone', async () => {
+  it('reports a crash when the render process has ended', async () => {
     const { listener } = await startEngine();
 
     await emitNativeEvent('onRenderProcessGone', { didCrash: false });

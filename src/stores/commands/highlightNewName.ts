@@ -4,7 +4,7 @@ import { joinPath } from '@/lib/files/paths';
 import type { AppServices } from '../AppServices';
 import type { PaneId } from '../PaneState';
 
-/** Points at the item that has just been given `name`, or says why it has no row. */
+/** Highlights the item that has just been given `name`, or shows why it has no row. */
 export function highlightNewName(
   { messages, panes, settings }: AppServices,
   paneId: PaneId,

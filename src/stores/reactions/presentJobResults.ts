@@ -9,7 +9,7 @@ import type { AppServices } from '../AppServices';
 import { retryJob } from '../commands/jobCommands';
 import type { PaneStore } from '../paneStore';
 
-/** After a longer job the user has moved on, and a list must not scroll under a finger. */
+/** After a longer job the user may be using the list, so it must not scroll. */
 const MAX_HIGHLIGHTED_JOB_DURATION_MS = 5000;
 
 /** Announces each result, highlights a new zip or extracted directory, and asks for a missing password. */

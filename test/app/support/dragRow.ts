@@ -7,7 +7,7 @@ import type { PaneId } from '@/stores/PaneState';
 import { flushPendingWork } from './renderApp';
 import { getRowNames } from './userActions';
 
-/** The sizes that FlashList's Jest set-up reports. */
+/** The sizes that FlashList's Jest setup reports. */
 const ROW_HEIGHT = 100;
 const LIST_SIZE = { width: 400, height: 900 };
 const PANE_TOPS = { A: 0, B: 1000 };

@@ -15,7 +15,7 @@ export const PHONE_PORTRAIT = { width: 412, height: 915 };
 interface AppOptions extends Partial<Record<keyof FakeDevice['volumes'], FileTree>> {
   deviceState?: Partial<DeviceState>;
   storedValues?: Map<string, string>;
-  /** Answers the requests of connections added through the form. */
+  /** Handles the requests of connections added through the form. */
   handleRequest?(request: Request): Promise<Response>;
 }
 
@@ -26,7 +26,7 @@ beforeEach(() => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 });
 
-/** Renders the whole app on a fake phone that holds the given files. */
+/** Renders the whole app on a fake device that holds the given files. */
 export async function renderApp({
   deviceState = {},
   storedValues = new Map(),
@@ -66,7 +66,7 @@ export function advanceTime(durationMs: number) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Lets the promises, debounce timers and transitions that an event started come to an end. */
+/** Lets the promises, debounce timers and transitions that an event started complete. */
 export function flushPendingWork() {
   return advanceTime(300);
 }

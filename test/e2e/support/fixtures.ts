@@ -10,7 +10,7 @@ async function runWithServer(server: TestServer, runTest: (server: TestServer) =
   await server.stop();
 }
 
-/** `app` is a freshly loaded preview. A test fails when the page logs an error. */
+/** `app` is a newly loaded preview. A test fails when the page logs an error. */
 export const test = baseTest.extend<{ app: PreviewApp; apache: TestServer; minio: TestServer }>({
   app: async ({ page }, runTest) => {
     const errorMessages: string[] = [];

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { RequestHandler } from '../../fakes/http/responses';
 
-/** Answers the page's requests to `origin` in process. None of them reaches the network. */
+/** Handles the page's requests to `origin` in process. None of them reaches the network. */
 export function routeToFakeServer(page: Page, origin: string, handleRequest: RequestHandler) {
   return page.route(`${origin}/**`, async (route, request) => {
     const response = await handleRequest(

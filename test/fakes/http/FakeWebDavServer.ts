@@ -12,9 +12,9 @@ import {
 
 const EXPECTED_AUTHORIZATION = `Basic ${Buffer.from(`${SHARE_LOGIN.username}:${SHARE_LOGIN.secret}`).toString('base64')}`;
 
-/** A share at `/dav` for `SHARE_LOGIN`. It answers as Apache's mod_dav does, with Basic authentication. */
+/** A share at `/dav` for `SHARE_LOGIN`. It responds as Apache's mod_dav does, with Basic authentication. */
 export class FakeWebDavServer {
-  /** Keyed by the decoded path, without a trailing slash. Null stands for a directory. */
+  /** Keyed by the decoded path, without a trailing slash. Null represents a directory. */
   readonly resources = new Map<string, StoredContent | null>([['/dav', null]]);
 
   /** `omitsDotFiles` leaves them out of listings, as nginx does. */

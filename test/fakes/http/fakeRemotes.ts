@@ -9,7 +9,7 @@ import { FAKE_BUCKET_NAME, FakeS3Server } from './FakeS3Server';
 import { FakeWebDavServer } from './FakeWebDavServer';
 import type { RequestHandler } from './responses';
 
-/** Stands between the provider and the server. Returning undefined forwards the request. */
+/** Intercepts the provider's requests to the server. Returning undefined forwards the request. */
 type Interceptor = (
   request: Request,
   forward: RequestHandler,

@@ -14,7 +14,7 @@ export function createStoredContent(content: string | Uint8Array): StoredContent
   return { bytes, etag: `"${createHash('md5').update(bytes).digest('hex')}"`, modifiedAt: new Date() };
 }
 
-export function escapeXml(text: string) {
+function escapeXml(text: string) {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
@@ -35,7 +35,7 @@ export function createEmptyResponse(status: number, headers = {}) {
   return new Response(null, { status, headers });
 }
 
-/** Answers a GET or a HEAD, with support for one byte range. */
+/** Responds to a GET or a HEAD, with support for one byte range. */
 export function createContentResponse(
   request: Request,
   { bytes, etag, modifiedAt }: StoredContent,

@@ -6,7 +6,7 @@ import type { TestLogin } from '../../../dev/testLogins';
 export interface TestServer {
   /** What a user would enter in the connection form. */
   connection: Pick<Connection, 'kind' | 'endpoint' | 'container'> & TestLogin;
-  /** Kills the server as a power cut would, and keeps its port and data for `restart`. */
+  /** Kills the server with SIGKILL, and keeps its port and data for `restart`. */
   kill(): Promise<void>;
   restart(): Promise<void>;
   /** Kills the server and deletes its data. */

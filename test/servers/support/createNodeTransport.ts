@@ -12,7 +12,7 @@ interface LocalFiles {
   writeFile(uri: string, chunks: AsyncIterable<Uint8Array>): Promise<void>;
 }
 
-/** The phone's HTTP stack on node:http. Node's own fetch needs WebAssembly, which `--jitless` turns off. */
+/** Android's HTTP stack on node:http. Node's own fetch needs WebAssembly, which `--jitless` turns off. */
 export function createNodeTransport({ openFile, writeFile }: LocalFiles): HttpTransport {
   return {
     fetch: fetchWithNodeHttp,
@@ -69,7 +69,7 @@ async function* reportProgress(chunks: AsyncIterable<Uint8Array>, onProgress: (b
   }
 }
 
-/** The members of `Response` that axios reads. As on the phone, gzip is decoded and its headers are removed. */
+/** The members of `Response` that axios reads. As on Android, gzip is decoded and its headers are removed. */
 function createFetchResponse(response: IncomingMessage, method: string) {
   const headers = new Map(Object.entries(response.headers));
   const isDecoded = method !== 'HEAD' && headers.get('content-encoding') === 'gzip';

@@ -22,7 +22,7 @@ interface ServerCommand {
   env?: Record<string, string>;
   /** From `createServerDirectory`. Deleted when the server stops. */
   directory: string;
-  /** Answers with a status below 500 once the server is ready. */
+  /** Responds with a status below 500 once the server is ready. */
   readyUrl: string;
   /** Runs once, after the first start. */
   setUp?: () => Promise<void>;
@@ -105,14 +105,14 @@ async function waitUntilReady(child: ChildProcess, { program, readyUrl }: Server
     stream.on('data', (text) => (recentOutput = (recentOutput + text).slice(-2000)));
   }
   const deadline = Date.now() + START_TIMEOUT_MS;
-  while (!(await isAnswering(readyUrl))) {
+  while (!(await isResponding(readyUrl))) {
     if (!isRunning(child) || Date.now() > deadline)
       throw new Error(`${program} did not start:\n${recentOutput}`);
     await delay(POLL_INTERVAL_MS);
   }
 }
 
-function isAnswering(url: string) {
+function isResponding(url: string) {
   return new Promise<boolean>((resolve) => {
     get(url, { agent: false }, (response) => resolve(response.resume().statusCode < 500)).on('error', () =>
       resolve(false),

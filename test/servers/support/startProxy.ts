@@ -11,7 +11,7 @@ export type BodyTransform = (chunks: AsyncIterable<Buffer>) => AsyncIterable<Buf
 /** What the proxy does with one request. By default it forwards it unchanged. */
 export interface ProxyAction {
   delayMs?: number;
-  /** Answers with this instead of forwarding. */
+  /** Responds with this instead of forwarding. */
   response?: { status: number; headers?: Record<string, string> };
   transformRequestBody?: BodyTransform;
   transformResponseBody?: BodyTransform;

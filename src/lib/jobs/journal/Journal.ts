@@ -44,7 +44,7 @@ export class Journal {
     return [...this.getRecords('directory'), ...this.getRecords('write')];
   }
 
-  /** The files and directories that stand at the destination. */
+  /** The files and directories that exist at the destination. */
   getCommittedRecords(): DestinationRecord[] {
     return this.getDestinationRecords().filter(({ state }) => state === 'committed');
   }

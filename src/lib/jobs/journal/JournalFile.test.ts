@@ -2,7 +2,7 @@ import { createJobHarness, createTransferRequest } from '../../../../test/suppor
 import { readTextTree } from '../../../../test/support/volumes';
 import { createVolume } from '../../../../test/support/volumeVariants';
 
-describe('when the phone is too full for the journal', () => {
+describe('when internal storage is too full for the journal', () => {
   async function runWithoutJournal(options) {
     const harness = createJobHarness([options.source, options.destination]);
     harness.journalStore.appendText = () => Promise.reject(new Error('ENOSPC'));

@@ -3,9 +3,9 @@ import type { JournalStore } from '@/lib/storage/JournalStore';
 import { JobError } from '../JobError';
 
 /**
- * Appends lines to one file. Lines that arrive during an append share the next one.
+ * Appends lines to one file. Lines that are added during an append share the next one.
  *
- * A failed append does not reject, because a user must be able to move and delete files on a full phone. It
+ * A failed append does not reject, because a user must be able to move and delete files when internal storage is full. It
  * ends the file instead, which therefore always holds a prefix of the job's history.
  */
 export class JournalFile {
@@ -20,7 +20,7 @@ export class JournalFile {
 
   appendLine(line: string): Promise<void> {
     if (this.pendingText === '') this.enqueueOperation(() => this.appendPendingText());
-    // The newline comes first, so that a half-written line cannot corrupt the one after it.
+    // The newline comes first, so that a truncated line cannot corrupt the one after it.
     this.pendingText += `\n${line}`;
     return this.lastOperation;
   }

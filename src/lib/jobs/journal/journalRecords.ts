@@ -32,7 +32,7 @@ const writeRecordSchema = destinationSchema.extend({
   sourceRevision: revisionSchema.optional(),
   replacedRevision: revisionSchema.nullable(),
   committedRevision: revisionSchema.optional(),
-  /** The commit was deduced from the file's size, because the reply to the write never arrived. */
+  /** The commit was deduced from the file's size, because no response to the write was received. */
   isInferred: z.boolean().optional(),
 });
 

@@ -73,7 +73,7 @@ describe('move to the trash', () => {
 });
 
 describe('Try again of a move to the trash', () => {
-  it.each(['/x/a', '/x/y'])('leaves %s alone once it has been restored', async (path) => {
+  it.each(['/x/a', '/x/y'])('does not change %s once it has been restored', async (path) => {
     const volume = await createVolume('safCard', { ...TREE, '/missing': '' });
     const harness = createJobHarness([volume]);
     const sources = await getItems(volume, [path, '/missing']);

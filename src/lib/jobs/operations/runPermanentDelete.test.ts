@@ -89,7 +89,7 @@ describe.each([
   it.each([
     ['an edited file', '/x/y/a', { '/x/y/a': 'edited' }],
     ['a new file in a directory', '/x', { '/x/y/new': 'new' }],
-  ])('keeps %s, and says why', async (_, path, change) => {
+  ])('keeps %s, and reports the reason', async (_, path, change) => {
     const { job, tree } = await deleteAfterChange(path, (volume) => writeFileTree(volume, change));
 
     expect(tree).toMatchObject(change);

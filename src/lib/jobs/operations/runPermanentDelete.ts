@@ -42,7 +42,7 @@ async function deleteItem(context: OperationContext, source: FileItem): Promise<
   context.mediaScans.addPath(provider, source.path);
 }
 
-/** Directory dates count too, because they are the only trace of an old file that was moved in. */
+/** Directory dates count too, because they are the only evidence of an old file that was moved in. */
 async function hasChangedSinceRequest(
   { getProvider, journal }: OperationContext,
   source: FileItem,

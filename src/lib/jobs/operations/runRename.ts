@@ -39,7 +39,7 @@ export async function runRename(context: OperationContext, request: RenameReques
   await forEachConcurrently(records, concurrency, (record) => runSequence(context, provider, record));
 }
 
-/** Stops at the first failure, since each step needs the one before. Settling the journal reverts a cycle. */
+/** Stops at the first failure, since each step needs the one before. Recovering the journal reverts a cycle. */
 async function runSequence(
   context: OperationContext,
   provider: VolumeProvider,

@@ -11,7 +11,7 @@ async function trashFile() {
 }
 
 describe('restore', () => {
-  it('puts the item back and removes its entry', async () => {
+  it('restores the item and removes its entry', async () => {
     const { volume, harness, restoreAll } = await trashFile();
 
     await restoreAll();
@@ -49,7 +49,7 @@ describe('restore', () => {
     expect(await readTextTree(volume, '/x')).toEqual({ '/x/y': 'file', '/x/y (2)/a.txt': 'a' });
   });
 
-  it('puts a file back into its directory when both are restored together', async () => {
+  it('restores a file into its directory when both are restored together', async () => {
     const { volume, harness, restoreAll } = await trashFile();
     await runDeleteJob(volume, ['/x'], { harness });
 

@@ -15,7 +15,7 @@ import { openDestination, openDirectoryPath } from '../write/openDirectories';
 /** The entries leave the trash's index when the journal is recovered. */
 export async function runRestore(context: OperationContext, request: RestoreRequest): Promise<void> {
   const { volumeId } = getDestination(request);
-  // Shallowest first, so that a directory is back before an item that was deleted from it.
+  // Shallowest first, so that a directory is restored before an item that was deleted from it.
   for (const entries of groupByDepth(request.entries, ({ originalPath }) => originalPath)) {
     const root = await openDestination(context, { volumeId, path: ROOT_PATH });
     const transfers: Transfer[] = [];

@@ -41,7 +41,7 @@ describe('undo of a copy', () => {
     ['added', 'phone', { '/x/y/new': 'new' }, { path: '/x/y', kind: 'kept', reason: 'notEmpty' }],
     ['edited', 'phone', { '/x/y/b': 'edited' }, { path: '/x/y/b', kind: 'kept', reason: 'changed' }],
     ['edited', 'bucket', { '/x/y/b': 'B' }, { path: '/x/y/b', kind: 'kept', reason: 'changed' }],
-  ])('keeps a file %s since on a %s, and says so', async (_, variant, change, expectedOutcome) => {
+  ])('keeps a file %s since on a %s, and reports it', async (_, variant, change, expectedOutcome) => {
     const destination = await createVolume(variant);
     const { undoJob } = await copyTree(destination);
     await writeFileTree(destination, change);
@@ -50,7 +50,7 @@ describe('undo of a copy', () => {
     expect(await readTextTree(destination)).toEqual(change);
   });
 
-  it('keeps a file whose source is gone, and says so', async () => {
+  it('keeps a file whose source is missing, and reports it', async () => {
     const destination = await createVolume('phone');
     const { source, undoJob } = await copyTree(destination);
     await source.delete(await getItem(source, '/x/a'));

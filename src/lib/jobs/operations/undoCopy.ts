@@ -4,7 +4,7 @@ import { getSources } from '../describeRequest';
 import type { OperationContext } from '../OperationContext';
 import { removeCreatedItems } from '../write/removeCreatedItems';
 
-/** Runs on the finished copy's journal. A copy whose source is gone or replaced may be the last, so it stays. */
+/** Runs on the finished copy's journal. A copy whose source is missing or replaced may be the last, so it stays. */
 export async function undoCopy(context: OperationContext): Promise<void> {
   const [firstSource] = getSources(context.journal.header.request);
   if (!firstSource) return;

@@ -29,10 +29,9 @@ describe('the temporary file of a job cancelled during an outage', () => {
     expect([job.state, (await volume.list('/')).length]).toEqual(['cancelled', 1]);
   });
 
-  it.each([false, true])('is removed when the network returns (after a restart: %s)', async (restarts) => {
+  it('is removed when the network reconnects', async () => {
     const volume = await createVolume('share');
     const { harness } = await cancelDuringOutage('offline', volume);
-    if (restarts) await harness.restart();
 
     harness.setOnline(true);
     await jest.runAllTimersAsync();
@@ -40,7 +39,18 @@ describe('the temporary file of a job cancelled during an outage', () => {
     expect([await volume.list('/'), harness.journalFiles.size]).toEqual([[], 0]);
   });
 
-  it('is removed when an unreachable server answers again', async () => {
+  it('is removed when the network reconnects after a restart', async () => {
+    const volume = await createVolume('share');
+    const { harness } = await cancelDuringOutage('offline', volume);
+    await harness.restart();
+
+    harness.setOnline(true);
+    await jest.runAllTimersAsync();
+
+    expect([await volume.list('/'), harness.journalFiles.size]).toEqual([[], 0]);
+  });
+
+  it('is removed when an unreachable server responds again', async () => {
     const volume = failCall(await createVolume('share'), 'stat', 1, 'unreachable');
     await cancelDuringOutage('unreachable', volume);
 

@@ -6,14 +6,14 @@ import { MAX_PROBE_DELAY_MS } from '../runtime/ReachabilityProbe';
 import { recoverJournal } from './recoverJournal';
 import { isWriteResolved } from './recoverWrite';
 
-/** How long the user waits for a cleanup. A slower one goes on in the background. */
+/** How long the user waits for a cleanup. A slower one continues in the background. */
 export const CLEANUP_TIMEOUT_MS = 3000;
-/** After this long, a volume that never came back is taken to be gone. */
+/** After this long, a volume that is still unavailable counts as removed. */
 const MAX_JOURNAL_AGE_MS = 90 * 24 * 60 * 60 * 1000;
 
 /**
  * Recovers the journals of jobs that are not running, and deletes those of jobs that have ended. A journal whose
- * volume does not answer stays queued, and stays on disk for the next start-up.
+ * volume is unreachable stays queued, and stays on disk for the next startup.
  */
 export class CleanupQueue {
   private readonly waitingJournals = new Set<Journal>();
@@ -26,7 +26,7 @@ export class CleanupQueue {
   cleanUp(journal: Journal): Promise<void> {
     this.waitingJournals.delete(journal);
     const attempt = this.recoverAndDelete(journal)
-      .catch((error: unknown) => this.postpone(journal, error))
+      .catch((error: unknown) => this.scheduleRetry(journal, error))
       .finally(() => this.runningAttempts.delete(journal));
     this.runningAttempts.set(journal, attempt);
     return attempt;
@@ -37,8 +37,8 @@ export class CleanupQueue {
     for (const journal of [...this.waitingJournals]) void this.cleanUp(journal);
   }
 
-  /** Hands `journal` over to a job that is about to run with it. */
-  async withdraw(journal: Journal): Promise<void> {
+  /** Removes `journal` from the queue, once no attempt uses it, so that a job can run with it. */
+  async removeJournal(journal: Journal): Promise<void> {
     while (this.runningAttempts.has(journal)) await this.runningAttempts.get(journal);
     this.waitingJournals.delete(journal);
     if (this.waitingJournals.size === 0) clearTimeout(this.retryTimer);
@@ -57,7 +57,7 @@ export class CleanupQueue {
     if (journal.header.hasEnded) await journal.file.deleteFile();
   }
 
-  private async postpone(journal: Journal, error: unknown): Promise<void> {
+  private async scheduleRetry(journal: Journal, error: unknown): Promise<void> {
     const { jobId } = journal.header;
     if (!(error instanceof VolumeError)) console.warn(`Cannot clean up after jobId=${jobId}`, error);
     if (isJournalExpired(journal)) return journal.file.deleteFile();
@@ -69,7 +69,7 @@ export class CleanupQueue {
   }
 }
 
-/** A journal that may know of a user's file under a backup name never expires. */
+/** A journal that may refer to a user's file under a backup name never expires. */
 function isJournalExpired(journal: Journal): boolean {
   const { hasEnded, createdAt } = journal.header;
   if (!hasEnded || Date.now() - createdAt <= MAX_JOURNAL_AGE_MS) return false;

@@ -6,10 +6,15 @@ import { recordCalls, writeFirstHalf } from '../../../../test/support/providerFa
 import { readTextTree } from '../../../../test/support/volumes';
 import { createVolume } from '../../../../test/support/volumeVariants';
 
-/** Runs a transfer until only one call of its destination is left hanging, then ends the process. */
-async function interruptTransfer({ method, callNumber = 1, beforeDeath = async () => {}, ...options }) {
+/** Runs a transfer until only one call of its destination is pending, then ends the process. */
+async function interruptTransfer({
+  method,
+  callNumber = 1,
+  beforeProcessDeath = async () => {},
+  ...options
+}) {
   const destination = interceptCall(options.destination, method, callNumber, (call) =>
-    beforeDeath(call).then(waitForever),
+    beforeProcessDeath(call).then(waitForever),
   );
   const harness = createJobHarness([destination, options.source]);
   const jobId = harness.queue.enqueue(await createTransferRequest(options));
@@ -32,7 +37,7 @@ async function interruptSecondFile(options = {}) {
     destination,
     method: 'write',
     callNumber: 2,
-    beforeDeath: writeFirstHalf,
+    beforeProcessDeath: writeFirstHalf,
     ...options,
   };
   return { source, destination, getCalls, ...(await interruptTransfer(transfer)) };
@@ -94,7 +99,7 @@ describe('after process death', () => {
     expect(await readTextTree(destination)).toMatchObject({ '/x/a': 'edited' });
   });
 
-  it('Resume does not take an object of the same size for its own unanswered upload', async () => {
+  it('Resume does not take an object of the same size for its own unconfirmed upload', async () => {
     const source = await createVolume('phone', { '/a': 'mine' });
     const destination = await createVolume('bucket');
     const { restartWithCommand } = await interruptTransfer({
@@ -157,7 +162,7 @@ describe('after process death', () => {
   it.each([
     ['between its two renames', 'rename', 2, 'old'],
     ['before the old file is deleted', 'delete', 1, 'new'],
-  ])('start-up repairs an overwrite cut off %s', async (_, method, callNumber, expectedContent) => {
+  ])('startup repairs an overwrite interrupted %s', async (_, method, callNumber, expectedContent) => {
     const { harness, destination } = await interruptOverwrite(method, callNumber);
 
     await harness.restart();
@@ -165,7 +170,7 @@ describe('after process death', () => {
     expect(await readTextTree(destination)).toEqual({ '/a': expectedContent });
   });
 
-  it('start-up keeps both when another app has taken the name of a half-replaced file', async () => {
+  it('startup keeps both when another app has taken the name of a half-replaced file', async () => {
     const { harness, destination } = await interruptOverwrite('rename', 2);
     await writeFileTree(destination, { '/a': 'app' });
 
@@ -174,7 +179,7 @@ describe('after process death', () => {
     expect(await readTextTree(destination)).toEqual({ '/a': 'app', '/a (2)': 'old' });
   });
 
-  it('start-up repairs an overwrite on a card that was absent for a year', async () => {
+  it('startup repairs an overwrite on a card that was absent for a year', async () => {
     const { harness, destination, restartWithCommand } = await interruptOverwrite('rename', 2);
     harness.volumes = [];
     advanceDays(365);
@@ -186,7 +191,7 @@ describe('after process death', () => {
     expect(await readTextTree(destination)).toEqual({ '/a': 'old' });
   });
 
-  it('a half-written journal line does no harm', async () => {
+  it('a truncated journal line is ignored', async () => {
     const { harness, destination, restartWithCommand } = await interruptSecondFile();
     for (const [name, text] of harness.journalFiles) harness.journalFiles.set(name, text.slice(0, -10));
 

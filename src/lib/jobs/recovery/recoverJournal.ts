@@ -11,7 +11,7 @@ import { isRenameResolved, recoverRename } from './recoverRename';
 import { isWriteResolved, recoverWrite } from './recoverWrite';
 
 /**
- * Brings every step that a job left unfinished to a clean end, while no operation uses the journal. It recovers
+ * Commits or rolls back every step that a job left unfinished, while no operation uses the journal. It recovers
  * as many as it can, then rejects with the first failure. Touches no volume when nothing is unfinished.
  */
 export async function recoverJournal(

@@ -8,7 +8,7 @@ export function isRenameResolved(record: RenameRecord): boolean {
   return !record.isStepUncertain && !needsRollback(record);
 }
 
-/** Finds out whether an interrupted step ran, and reverts an unfinished cycle to the original names. */
+/** Determines whether an interrupted step ran, and reverts an unfinished cycle to the original names. */
 export async function recoverRename(
   provider: VolumeProvider,
   journal: Journal,
@@ -34,7 +34,7 @@ export async function recoverRename(
   await journal.saveRecord(record, { isStepUncertain: false });
 }
 
-/** A cycle in a bucket can only go forward: renaming back would give its objects new ids, or take very long. */
+/** A cycle in a bucket is never reverted: renaming back would give its objects new ids, or take very long. */
 function needsRollback({ isCycle, doneCount, steps, copiedStepIndex }: RenameRecord): boolean {
   const isUnfinishedCycle = isCycle && doneCount > 0 && doneCount < steps.length;
   return (

@@ -14,7 +14,7 @@ export function isWriteResolved({ state }: WriteRecord): boolean {
 }
 
 /**
- * Finds out how far an interrupted write got, and then either commits it or rolls it back. Both leave no
+ * Determines the state of an interrupted write, and then either commits it or rolls it back. Both leave no
  * temporary file. It can itself be interrupted and repeated.
  */
 export async function recoverWrite(

@@ -5,7 +5,7 @@ import {
   blockCall,
   createInjectedError,
   failCall,
-  loseReply,
+  dropResponse,
   recordCalls,
 } from '../../../../test/support/providerFaults';
 import { readTextTree } from '../../../../test/support/volumes';
@@ -118,8 +118,8 @@ describe('an outage', () => {
     ['share', 'createDirectory'],
     ['share', 'rename'],
     ['versionedBucket', 'write'],
-  ])('makes no second copy on a %s when the reply to %s is lost', async (variant, method) => {
-    const destination = interceptCall(await createVolume(variant), method, 1, loseReply('timeout'));
+  ])('makes no second copy on a %s when the response to %s is lost', async (variant, method) => {
+    const destination = interceptCall(await createVolume(variant), method, 1, dropResponse('timeout'));
     await startTransferJob({ source: await createVolume('phone', { '/.x/a': 'a' }), destination });
 
     await jest.runAllTimersAsync();
@@ -128,9 +128,9 @@ describe('an outage', () => {
     expect(await destination.list('/.x')).toHaveLength(1);
   });
 
-  it('leaves no source directory behind when the reply to the delete of a version is lost', async () => {
+  it('leaves no source directory behind when the response to the delete of a version is lost', async () => {
     const bucket = await createVolume('versionedBucket', { '/x/a': 'v1' }, { '/x/a': 'v2' });
-    const source = interceptCall(bucket, 'delete', 1, loseReply('timeout'));
+    const source = interceptCall(bucket, 'delete', 1, dropResponse('timeout'));
     await startTransferJob({ op: 'move', source, destination: await createVolume('versionedBucket') });
 
     await jest.runAllTimersAsync();
@@ -166,7 +166,7 @@ describe('a pause by the user', () => {
     expect(harness.getJob(jobId)).toMatchObject({ state: 'done', bytesDone: 8 * MIB });
   });
 
-  it('outlasts a return of the network', async () => {
+  it('persists when the network reconnects', async () => {
     const { harness, jobId } = await startPausedCopy(await createVolume('share'));
 
     harness.setOnline(false);

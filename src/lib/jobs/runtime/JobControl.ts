@@ -35,7 +35,7 @@ export class JobControl {
     return this.pauseReason === 'offline' || this.pauseReason === 'unreachable';
   }
 
-  admit(): void {
+  admitJob(): void {
     this.isAdmitted = true;
     this.changes.emit();
   }

@@ -3,10 +3,10 @@ import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
 
 const FIRST_DELAY_MS = 1000;
 export const MAX_PROBE_DELAY_MS = 30_000;
-/** Outages closer together than this continue one backoff, as when a server answers probes but no uploads. */
+/** Outages closer together than this continue one backoff, as when a server responds to probes but not to uploads. */
 const BACKOFF_RESET_MS = 120_000;
 
-/** Tests a volume with exponential backoff until its server answers. */
+/** Tests a volume with exponential backoff until its server responds. */
 export class ReachabilityProbe {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private delayMs = FIRST_DELAY_MS;
@@ -27,7 +27,7 @@ export class ReachabilityProbe {
 
   private async testVolume(provider: VolumeProvider): Promise<void> {
     const timerAtStart = this.timer;
-    // A refusal is an answer too. The request that is then repeated reports its cause.
+    // An error response also proves reachability. The request that is then repeated reports its cause.
     const isReachable = await provider.test().then(
       () => true,
       (error: unknown) => !isConnectivityError(error),

@@ -9,7 +9,7 @@ import { listResumably, readResumably } from './resumableStreams';
 
 /**
  * Wraps `provider` for one job: each call waits while the job is paused, is repeated after an outage, and
- * rejects once the job is cancelled. `write` and `copy` cannot be repeated blindly, so they pause the job and
+ * rejects once the job is cancelled. `write` and `copy` are not idempotent, so they pause the job and
  * still reject with the connectivity error.
  */
 export function createJobProvider(provider: VolumeProvider, control: JobControl): VolumeProvider {
@@ -47,7 +47,7 @@ export function createJobProvider(provider: VolumeProvider, control: JobControl)
     }
   }
 
-  /** A rename whose reply was lost fails when it is repeated, although the item has moved. */
+  /** A rename whose response was lost fails when it is repeated, although the item has moved. */
   async function runRename(
     item: FileItem,
     newPath: string,
@@ -64,7 +64,7 @@ export function createJobProvider(provider: VolumeProvider, control: JobControl)
     }
   }
 
-  // A server can still run an aborted rename, after the cleanup has looked. In a bucket it is a long copy.
+  // A server can still run an aborted rename, after the cleanup has checked the path. In a bucket it is a long copy.
   const renameOptions = provider.traits.hasAtomicWrite ? { signal } : {};
   const { replace, copy, deleteRecursively, listRecursively, abortIncompleteWrites } = provider;
   const { isVersioningEnabled, getUsage, setModifiedAt } = provider;

@@ -18,7 +18,7 @@ export type JobParts = Pick<
   'control' | 'journal' | 'progress' | 'reservations' | 'secrets'
 >;
 
-/** Runs `operation` to its end, again after each outage that it cannot bridge. Leaves no task running. */
+/** Runs `operation` to its end, again after each connectivity error that escapes it. Leaves no task running. */
 export async function executeOperation(
   operation: Operation,
   jobParts: JobParts,

@@ -1,5 +1,5 @@
 import { rejectOnAbort } from '@/lib/async/rejectOnAbort';
-import { waitAtMost } from '@/lib/async/waitAtMost';
+import { waitWithTimeout } from '@/lib/async/waitWithTimeout';
 import { type ErrorCode, getErrorCode } from '@/lib/errors/describeError';
 
 import type { JobDependencies } from '../JobDependencies';
@@ -27,7 +27,7 @@ export async function runAndCleanUp(
 
   async function execute(): Promise<void> {
     await journalReady;
-    await control.waitUntilRunnable().finally(() => cleanupQueue.withdraw(journal));
+    await control.waitUntilRunnable().finally(() => cleanupQueue.removeJournal(journal));
     await executeOperation(operation, jobParts, services);
   }
 
@@ -49,7 +49,7 @@ export async function runAndCleanUp(
 
   // A cancelled operation may still be waiting for a request, and the cleanup must come after it.
   const cleanup = Promise.allSettled([execution]).then(() => cleanupQueue.cleanUp(journal));
-  if (control.pauseReason !== 'unreachable') await waitAtMost(cleanup, CLEANUP_TIMEOUT_MS);
+  if (control.pauseReason !== 'unreachable') await waitWithTimeout(cleanup, CLEANUP_TIMEOUT_MS);
   reservations.unlockDirectories();
   return result;
 }

@@ -52,7 +52,7 @@ export class AliasGuard {
     return isAlias;
   }
 
-  /** Their addresses may share nothing, so this writes an empty file through one and looks through the other. */
+  /** Their addresses may share nothing, so this writes an empty file through one and looks it up through the other. */
   private async probeDirectories(directory: DestinationDirectory, sourcePath: string): Promise<boolean> {
     const { journal } = this.context;
     const path = createTemporaryPath(directory.path);

@@ -26,7 +26,7 @@ describe('versions of one key', () => {
       ['phone', policy],
       ['bucket', policy],
     ]),
-  )('all arrive on a %s under %s, and the newest keeps the name', async (variant, conflictPolicy) => {
+  )('are all copied to a %s under %s, and the newest keeps the name', async (variant, conflictPolicy) => {
     const destination = await createVolume(variant);
 
     await runCopyJob({ source: await createBucketWithVersions(), destination, conflictPolicy });
@@ -95,7 +95,7 @@ describe('versions of one key', () => {
     expect([await readVersions(source), await readVersions(destination)]).toEqual([['v2', 'v1'], ['v3']]);
   });
 
-  it('stay excluded when a move is tried again after the newest has left', async () => {
+  it('stay excluded when a move is tried again after the newest has been moved', async () => {
     const source = failCall(await createBucketWithVersions(), 'delete', 2, 'serverError');
     const destination = await createVolume('phone');
     const { harness, job } = await runMoveJob({ source, destination, excludesOlderVersions: true });

@@ -15,7 +15,7 @@ export class FileCopier {
     private readonly aliasGuard: AliasGuard | null,
   ) {}
 
-  /** `versions` share one source path. Their copies go on in `context.tasks`. */
+  /** `versions` share one source path. Their copies continue in `context.tasks`. */
   async startCopying(versions: NonEmptyArray<Transfer>): Promise<void> {
     const { context } = this;
     await context.control.waitUntilRunnable();

@@ -50,7 +50,7 @@ export async function copyItems(
   await copyLevel(transfers);
   await context.tasks.drain();
   // Last, because each write into a directory changes its date.
-  for (const { source, directory } of copiedDirectories) await keepDirectoryDate(context, source, directory);
+  for (const { source, directory } of copiedDirectories) await copyDirectoryDate(context, source, directory);
   if (options.deletesSources) {
     const sourcePaths = copiedDirectories.map(({ source }) => source.path);
     await deleteSourceDirectories(context, sourceProvider, sourcePaths);
@@ -64,7 +64,7 @@ function isExcluded({ journal }: OperationContext, item: FileItem, options: Copy
   return movedVersion ? movedVersion.key !== getItemKey(item) : item.versionTag === 'older';
 }
 
-async function keepDirectoryDate(
+async function copyDirectoryDate(
   { journal }: OperationContext,
   source: FileItem,
   { provider, path }: DestinationDirectory,

@@ -9,7 +9,7 @@ import { deleteSourceDirectories } from './deleteSource';
 import { createTransfer, type Transfer } from './Transfer';
 import { tryMoveByRename } from './tryMoveByRename';
 
-/** Moves each item by one rename where the volume can, and hands the others to `moveByCopy`. */
+/** Moves each item by one rename where the volume can, and passes the others to `moveByCopy`. */
 export async function moveItems(
   context: OperationContext,
   transfers: Transfer[],
@@ -67,7 +67,7 @@ export async function moveItems(
 
 function mayRename({ journal }: OperationContext, { key, source, directory }: Transfer): boolean {
   const { provider } = directory;
-  // A bucket renames by copying. Through the write path, that copy is journalled and versions keep their order.
+  // A bucket renames by copying. Through the write path, that copy is journaled and versions keep their order.
   if (source.volumeId !== provider.volumeId || (provider.traits.hasAtomicWrite && provider.copy)) {
     return false;
   }

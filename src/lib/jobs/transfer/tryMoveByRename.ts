@@ -2,12 +2,12 @@ import { hasVolumeErrorCode } from '@/lib/volumes/VolumeError';
 
 import type { OperationContext } from '../OperationContext';
 import { recoverWrite } from '../recovery/recoverWrite';
-import { renameIntoPlace } from '../write/renameIntoPlace';
+import { renameToFinalPath } from '../write/renameToFinalPath';
 import type { Target } from '../write/reserveTarget';
 import { createWriteRecord } from '../write/writeRecords';
 import type { Transfer } from './Transfer';
 
-/** The source takes the part of the verified temporary file. `unsupported` means that nothing has changed. */
+/** The source serves as the verified temporary file. `unsupported` means that nothing has changed. */
 export async function tryMoveByRename(
   context: OperationContext,
   transfer: Transfer,
@@ -24,7 +24,7 @@ export async function tryMoveByRename(
   const request: Transfer = source.isDir ? { ...transfer, conflictPolicy: 'keepBoth' } : transfer;
   context.progress.setCurrentFile(source.name);
   try {
-    await renameIntoPlace(context, request, target, record, source);
+    await renameToFinalPath(context, request, target, record, source);
   } catch (error) {
     await recoverWrite(directory.provider, context.journal, record);
     if (hasVolumeErrorCode(error, 'unsupported')) return 'unsupported';

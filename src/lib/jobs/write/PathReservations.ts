@@ -15,7 +15,7 @@ export class PathReservations {
   private readonly concurrentReservations: Map<string, string>[] = [];
   private readonly concurrentLocks: Set<string>[] = [];
 
-  /** Makes each job see the other's paths, also after the other has finished. */
+  /** Shares the reservations of the two jobs, also after the other has finished. */
   linkConcurrentJob(other: PathReservations): void {
     this.concurrentReservations.push(other.itemKeysByPath);
     other.concurrentReservations.push(this.itemKeysByPath);
@@ -27,7 +27,7 @@ export class PathReservations {
     this.itemKeysByPath.set(getPathKey(provider, path), itemKey);
   }
 
-  /** Keeps every item of this job away from `path`. Other jobs are not affected. */
+  /** Prevents this job from reserving `path`. Other jobs are not affected. */
   protectPath(provider: VolumeProvider, path: string): void {
     this.protectedPaths.add(getPathKey(provider, path));
   }

@@ -6,7 +6,7 @@ import { haveEqualBytes } from '@/lib/volumes/haveEqualBytes';
 import type { WriteRecord } from '../journal/journalRecords';
 import type { FileWrite } from './FileWrite';
 
-/** True when the file that `record` committed still stands at the destination and matches its source. */
+/** True when the file that `record` committed still exists at the destination and matches its source. */
 export async function isCommitIntact(file: FileWrite, record: WriteRecord): Promise<boolean> {
   const { state, path, committedRevision, sourceRevision } = record;
   if (state !== 'committed' || !committedRevision) return false;

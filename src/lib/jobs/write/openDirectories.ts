@@ -97,7 +97,7 @@ async function createUnlessOccupied(provider: VolumeProvider, path: string): Pro
   } catch (error) {
     const occupant = isItemError(error) ? await provider.stat({ path }) : null;
     if (!occupant) throw error;
-    // An empty directory that was not there before is this call's own: its reply was lost.
+    // An empty directory that was not there before is this call's own: its response was lost.
     return occupant.isDir && (await provider.list(path)).length === 0 ? null : occupant;
   }
 }

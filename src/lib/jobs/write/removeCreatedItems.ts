@@ -42,7 +42,7 @@ export async function removeCreatedItems(
   }
 }
 
-/** Null for a file that is gone, and for one that must be kept, which it reports. */
+/** Null for a file that is missing, and for one that must be kept, which it reports. */
 async function findRemovableFile(
   { progress }: OperationContext,
   provider: VolumeProvider,

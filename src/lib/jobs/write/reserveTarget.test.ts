@@ -6,7 +6,7 @@ import { readTextTree } from '../../../../test/support/volumes';
 import { createVolume, VOLUME_VARIANTS } from '../../../../test/support/volumeVariants';
 import { CONFLICT_POLICIES } from '../JobRequest';
 
-async function copyToPhone(sourceTree, destinationTree, conflictPolicy) {
+async function copyToInternalStorage(sourceTree, destinationTree, conflictPolicy) {
   const destination = await createVolume('phone', destinationTree);
   const { job } = await runCopyJob({
     source: await createVolume('bucket', sourceTree),
@@ -27,7 +27,7 @@ describe('name conflicts', () => {
   });
 
   it('skips a taken name and reports it', async () => {
-    const { job, tree } = await copyToPhone({ '/a': 'new' }, { '/a': 'old' }, 'skip');
+    const { job, tree } = await copyToInternalStorage({ '/a': 'new' }, { '/a': 'old' }, 'skip');
 
     expect(tree).toEqual({ '/a': 'old' });
     expect(job.outcomes).toMatchObject([{ path: '/a', kind: 'skipped', reason: 'nameTaken' }]);
@@ -39,7 +39,7 @@ describe('name conflicts', () => {
     ['/a (2).txt', 'x', '/a (3).txt'],
     ['/v1.2', null, '/v1.2 (2)'],
   ])('keeps both of %s', async (path, content, expectedPath) => {
-    const { tree } = await copyToPhone({ [path]: content }, { [path]: content }, 'keepBoth');
+    const { tree } = await copyToInternalStorage({ [path]: content }, { [path]: content }, 'keepBoth');
 
     expect(tree).toEqual({ [path]: content, [expectedPath]: content });
   });
@@ -48,7 +48,7 @@ describe('name conflicts', () => {
     ['skip', 'old'],
     ['overwrite', 'new'],
   ])('merges directories file by file under %s', async (policy, expectedContent) => {
-    const { tree } = await copyToPhone(
+    const { tree } = await copyToInternalStorage(
       { '/x/a': 'new', '/x/b': 'b' },
       { '/x/a': 'old', '/x/c': 'c' },
       policy,
@@ -61,24 +61,27 @@ describe('name conflicts', () => {
     ['a directory with a file', { '/x': 'file' }, { '/x/a': 'a' }],
     ['a file with a directory', { '/x/a': 'a' }, { '/x': 'file' }],
   ])('never replaces %s', async (_, sourceTree, destinationTree) => {
-    const { job, tree } = await copyToPhone(sourceTree, destinationTree, 'overwrite');
+    const { job, tree } = await copyToInternalStorage(sourceTree, destinationTree, 'overwrite');
 
     expect(tree).toEqual(destinationTree);
     expect(job.error).toBe('typeConflict');
   });
 
-  it.each(CONFLICT_POLICIES)('brings both A.txt and a.txt to the phone under %s', async (policy) => {
-    const { tree } = await copyToPhone({ '/A.txt': 'upper', '/a.txt': 'lower' }, {}, policy);
+  it.each(CONFLICT_POLICIES)(
+    'copies both A.txt and a.txt to a case-insensitive volume under %s',
+    async (policy) => {
+      const { tree } = await copyToInternalStorage({ '/A.txt': 'upper', '/a.txt': 'lower' }, {}, policy);
 
-    expect(tree).toEqual({ '/A.txt': 'upper', '/a (2).txt': 'lower' });
-  });
+      expect(tree).toEqual({ '/A.txt': 'upper', '/a (2).txt': 'lower' });
+    },
+  );
 
   it.each([
     ['a:b?.txt', 'a_b_.txt'],
     ['a.', 'a_'],
     ['x'.repeat(300), 'x'.repeat(255)],
   ])('gives an illegal name a legal one and reports it (%#)', async (name, newName) => {
-    const { job, tree } = await copyToPhone({ [`/${name}`]: 'x' }, {}, 'keepBoth');
+    const { job, tree } = await copyToInternalStorage({ [`/${name}`]: 'x' }, {}, 'keepBoth');
 
     expect(tree).toEqual({ [`/${newName}`]: 'x' });
     expect(job.outcomes).toMatchObject([
@@ -87,13 +90,13 @@ describe('name conflicts', () => {
   });
 
   it('does not overwrite a file that has the replacement of an illegal name', async () => {
-    const { tree } = await copyToPhone({ '/a:b': 'new' }, { '/a_b': 'old' }, 'overwrite');
+    const { tree } = await copyToInternalStorage({ '/a:b': 'new' }, { '/a_b': 'old' }, 'overwrite');
 
     expect(tree).toEqual({ '/a_b': 'old', '/a_b (2)': 'new' });
   });
 
-  it('lets a legal name go before an illegal one that has the same replacement', async () => {
-    const { tree } = await copyToPhone({ '/a?': 'illegal', '/a_': 'legal' }, {}, 'keepBoth');
+  it('gives a legal name priority over an illegal one that has the same replacement', async () => {
+    const { tree } = await copyToInternalStorage({ '/a?': 'illegal', '/a_': 'legal' }, {}, 'keepBoth');
 
     expect(tree).toEqual({ '/a_': 'legal', '/a_ (2)': 'illegal' });
   });
@@ -156,7 +159,7 @@ describe('name conflicts', () => {
   it.each([{}, { '/.trash': null }])(
     'keeps a directory named .trash out of the trash of %j',
     async (destinationTree) => {
-      const { tree } = await copyToPhone({ '/.trash/a': 'a' }, destinationTree, 'overwrite');
+      const { tree } = await copyToInternalStorage({ '/.trash/a': 'a' }, destinationTree, 'overwrite');
 
       expect(tree).toEqual({ ...destinationTree, '/.trash (2)/a': 'a' });
     },

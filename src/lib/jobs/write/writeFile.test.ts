@@ -59,7 +59,7 @@ describe.each(['bucket', 'versionedBucket'])(
   },
 );
 
-describe('a PUT that the HTTP client repeats after a lost reply', () => {
+describe('a PUT that the HTTP client repeats after a lost response', () => {
   it('leaves one version of a new object', async () => {
     const { provider, interceptRequests } = await createFakeBucket();
     interceptRequests(dropFirstResponse(({ method }) => method === 'PUT'));

@@ -8,13 +8,13 @@ import { isWriteResolved, recoverWrite } from '../recovery/recoverWrite';
 import { ignoreItemError } from '../runItem';
 import type { FileWrite } from './FileWrite';
 import { isCommitIntact } from './isCommitIntact';
-import { renameIntoPlace } from './renameIntoPlace';
+import { renameToFinalPath } from './renameToFinalPath';
 import { reserveAfterCollision, reserveTarget, type Target } from './reserveTarget';
 import { PathOccupiedError, sendContent, WritePausedError } from './sendContent';
 import { createTemporaryPath, createWriteRecord } from './writeRecords';
 
 /**
- * The one write path: writes under a temporary name, verifies the size, renames into place and journals the
+ * The one write path: writes under a temporary name, verifies the size, renames to the final path and journals the
  * result. Resolves to the committed record, also when an earlier run wrote the file, or to null when the
  * conflict policy skips it.
  */
@@ -80,7 +80,7 @@ async function attemptWrite(
   const { provider, path } = file.directory;
   if (record.method === 'staged') context.reservations.lockDirectory(provider, path);
   const writtenItem = await writeAndVerify(context, file, record);
-  if (record.method === 'staged') return renameIntoPlace(context, file, target, record, writtenItem);
+  if (record.method === 'staged') return renameToFinalPath(context, file, target, record, writtenItem);
 
   await context.journal.saveRecord(record, {
     state: 'committed',

@@ -53,7 +53,7 @@ function writeUnbuffered(context: OperationContext, stream: StreamWrite): Promis
       resolve();
     }
 
-    // A failure goes to the caller while it still waits, and to the task group afterwards.
+    // A failure goes to the caller while it still waits, and to the task group afterward.
     function forwardError(error: unknown): void {
       if (isConsumed) throw error;
       reject(error);

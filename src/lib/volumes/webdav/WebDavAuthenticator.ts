@@ -9,7 +9,7 @@ import {
   parseDigestChallenge,
 } from './digestAuth';
 
-/** Remembers the scheme that the server asked for, so that only a connection's first request is challenged. */
+/** Stores the scheme that the server asked for, so that only a connection's first request is challenged. */
 export class WebDavAuthenticator {
   private scheme: 'none' | 'basic' | DigestChallenge;
   private nonceCount = 0;

@@ -42,7 +42,7 @@ const CODES_BY_METHOD: Partial<Record<HttpMethod, Record<number, VolumeErrorCode
   MOVE: { 405: 'readOnly', 409: 'notFound', 412: 'alreadyExists' },
 };
 
-/** Speaks WebDAV to one share. Paths are relative to the volume's root. */
+/** Sends WebDAV requests to one share. Paths are relative to the volume's root. */
 export class WebDavClient {
   private readonly authenticator: WebDavAuthenticator;
   private readonly httpClient: HttpClient;
@@ -111,7 +111,7 @@ export class WebDavClient {
   }
 }
 
-/** A 207 in answer to a write lists the members on which it failed. */
+/** A 207 in response to a write lists the members on which it failed. */
 export function isCompleteSuccess(response: HttpResponse): boolean {
   return isSuccess(response) && response.status !== 207;
 }

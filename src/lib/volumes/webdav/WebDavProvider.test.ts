@@ -24,7 +24,7 @@ async function createShareWithFile() {
   return { ...share, item, runOperation: (method: string) => OPERATIONS[method](share.provider, item) };
 }
 
-function answerMethod(method: string, createResponse: () => Response) {
+function respondToMethod(method: string, createResponse: () => Response) {
   return (request: Request) => (request.method === method ? createResponse() : undefined);
 }
 
@@ -45,23 +45,26 @@ describe('failures', () => {
     ['MKCOL', 405, 'readOnly'],
   ])('translates a %s with status %i to %s', async (method, status, expectedCode) => {
     const { runOperation, interceptRequests } = await createShareWithFile();
-    interceptRequests(answerMethod(method, () => createEmptyResponse(status)));
+    interceptRequests(respondToMethod(method, () => createEmptyResponse(status)));
 
     await expectVolumeError(runOperation(method), expectedCode);
   });
 
-  it.each(['MOVE', 'COPY', 'DELETE'])('reports the failure inside a 207 in answer to %s', async (method) => {
-    const { runOperation, interceptRequests } = await createShareWithFile();
-    const failure = formatResponse('/dav/a.txt', '<D:status>HTTP/1.1 423 Locked</D:status>');
-    interceptRequests(answerMethod(method, () => createMultistatusResponse([failure])));
+  it.each(['MOVE', 'COPY', 'DELETE'])(
+    'reports the failure inside a 207 in response to %s',
+    async (method) => {
+      const { runOperation, interceptRequests } = await createShareWithFile();
+      const failure = formatResponse('/dav/a.txt', '<D:status>HTTP/1.1 423 Locked</D:status>');
+      interceptRequests(respondToMethod(method, () => createMultistatusResponse([failure])));
 
-    await expectVolumeError(runOperation(method), 'locked');
-  });
+      await expectVolumeError(runOperation(method), 'locked');
+    },
+  );
 
   it('reports notFound when a server refuses to move a missing source with 403', async () => {
     const { runOperation, interceptRequests } = await createShareWithFile();
     await runOperation('DELETE');
-    interceptRequests(answerMethod('MOVE', () => createEmptyResponse(403)));
+    interceptRequests(respondToMethod('MOVE', () => createEmptyResponse(403)));
 
     await expectVolumeError(runOperation('MOVE'), 'notFound');
   });
@@ -79,7 +82,7 @@ describe('failures', () => {
     ['COPY', { '/a.txt': 'a', '/b.txt': 'a' }],
     ['DELETE', {}],
     ['MKCOL', { '/a.txt': 'a', '/docs': null }],
-  ])('succeeds when the reply to a %s is lost', async (method, expectedTree) => {
+  ])('succeeds when the response to a %s is lost', async (method, expectedTree) => {
     const { provider, runOperation, interceptRequests } = await createShareWithFile();
     interceptRequests(dropFirstResponse((request) => request.method === method));
 
@@ -107,7 +110,7 @@ describe('a large upload', () => {
 
   it('deletes its spool file after a failure', async () => {
     const { provider, cacheVolume, interceptRequests } = await createFakeShare();
-    interceptRequests(answerMethod('PUT', () => createEmptyResponse(507)));
+    interceptRequests(respondToMethod('PUT', () => createEmptyResponse(507)));
 
     await expectVolumeError(provider.write('/a.bin', createByteContent(LARGE_BYTES)), 'diskFull');
 
@@ -135,7 +138,7 @@ describe('deleting a directory', () => {
 
   it('keeps the directory when the server refuses the probe file', async () => {
     const { provider, interceptRequests } = await createFakeShare({ '/docs': null });
-    interceptRequests(answerMethod('PUT', () => createEmptyResponse(403)));
+    interceptRequests(respondToMethod('PUT', () => createEmptyResponse(403)));
 
     await expectVolumeError(provider.delete(await getItem(provider, '/docs')), 'notEmpty');
   });
@@ -143,7 +146,7 @@ describe('deleting a directory', () => {
   it('sends no DELETE when the listing names no resource', async () => {
     const { provider, interceptRequests, recordMethods } = await createFakeShare({ '/docs/a.txt': 'a' });
     const directory = await getItem(provider, '/docs');
-    interceptRequests(answerMethod('PROPFIND', () => createMultistatusResponse([])));
+    interceptRequests(respondToMethod('PROPFIND', () => createMultistatusResponse([])));
 
     expect(await recordMethods(() => provider.delete(directory))).toEqual(['PROPFIND']);
   });

@@ -123,7 +123,7 @@ export class WebDavProvider implements VolumeProvider {
     const response = await this.client.send('MKCOL', { path, isDir: true }, options);
     if (isCompleteSuccess(response)) return;
 
-    // 405 means either a taken name or a read-only server, and Apache answers 404 for the name of a file.
+    // 405 means either a taken name or a read-only server, and Apache returns 404 for the name of a file.
     const existingItem = [404, 405].includes(response.status) ? await this.stat({ path }, options) : null;
     if (!existingItem) throw createWebDavError(response);
     const isOwnDirectory = existingItem.isDir && response.wasRetried;
@@ -153,8 +153,8 @@ export class WebDavProvider implements VolumeProvider {
     const [source, target, parent] = await Promise.all(
       [item.path, newPath, getParentPath(newPath)].map((path) => this.stat({ path }, options)),
     );
-    const hasArrived = target?.isDir === item.isDir && target.size === item.size;
-    if (response.wasRetried && hasArrived && (method === 'COPY' || !source)) return;
+    const hasMatchingTarget = target?.isDir === item.isDir && target.size === item.size;
+    if (response.wasRetried && hasMatchingTarget && (method === 'COPY' || !source)) return;
     if (!source || !parent) throw new VolumeError('notFound', error.message);
     throw target && error.code !== 'diskFull' ? new VolumeError('alreadyExists', error.message) : error;
   }

@@ -15,7 +15,7 @@ const URL_ORIGIN = /^https?:\/\/[^/]*/i;
 const SUCCESS_STATUS_LINE = /\s2\d\d\b/;
 const NOT_FOUND_STATUS_LINE = /\s404\b/;
 
-/** The resources of a PROPFIND reply, the requested one included. */
+/** The resources of a PROPFIND response, the requested one included. */
 export async function parseMultistatus(xml: string): Promise<WebDavResource[]> {
   const resources: WebDavResource[] = [];
   for await (const slice of parseXmlInSlices(xml, 'multistatus', ['response'])) {

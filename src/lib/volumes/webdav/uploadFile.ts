@@ -18,7 +18,7 @@ export interface Upload {
   options: WriteOptions;
 }
 
-/** Always one PUT of the whole file: some servers answer a PUT with Content-Range by replacing the file. */
+/** Always one PUT of the whole file: some servers handle a PUT with Content-Range by replacing the file. */
 export async function uploadFile(
   upload: Upload,
   content: FileContent,

@@ -11,14 +11,14 @@ import { createEmptyResponse, createXmlResponse } from '../../../../test/fakes/h
 const SELF_RESPONSE = formatResponse('/dav/', DIRECTORY_PROPSTAT);
 const FILE_PROPSTAT = formatPropstat('<D:resourcetype/><D:getcontentlength>5</D:getcontentlength>');
 
-async function createProviderAnswering(createResponse: () => Response) {
+async function createProviderWithResponse(createResponse: () => Response) {
   const { provider, interceptRequests } = await createFakeShare();
   interceptRequests(createResponse);
   return provider;
 }
 
-function createProviderListing(...responses: string[]) {
-  return createProviderAnswering(() => createMultistatusResponse(responses));
+function createProviderWithListing(...responses: string[]) {
+  return createProviderWithResponse(() => createMultistatusResponse(responses));
 }
 
 it.each([
@@ -29,7 +29,7 @@ it.each([
   ['rewritten by a proxy', '/caf%C3%A9/'],
 ])('does not list a directory inside itself when its href is %s', async (_description, href) => {
   const childHref = `${href.replace(/\/$/, '')}/a.txt`;
-  const provider = await createProviderListing(
+  const provider = await createProviderWithListing(
     formatResponse(childHref, FILE_PROPSTAT),
     formatResponse(href, DIRECTORY_PROPSTAT),
   );
@@ -50,7 +50,7 @@ describe('properties', () => {
     ['there is no prefix', FILE_PROPSTAT.replaceAll('D:', '')],
     ['the XML is indented', FILE_PROPSTAT.replaceAll('>', '>\n  ')],
   ])('are read when %s', async (_description, propstats) => {
-    const provider = await createProviderListing(SELF_RESPONSE, formatResponse('/dav/a.txt', propstats));
+    const provider = await createProviderWithListing(SELF_RESPONSE, formatResponse('/dav/a.txt', propstats));
 
     expect(await provider.list('/')).toMatchObject([{ name: 'a.txt', isDir: false, size: 5 }]);
   });
@@ -61,7 +61,7 @@ describe('properties', () => {
     ['2020-05-17T12:30:10Z', Date.UTC(2020, 4, 17, 12, 30, 10)],
   ])('with the date %j still list the item', async (date, expectedModifiedAt) => {
     const propstat = formatPropstat(`<D:getlastmodified>${date}</D:getlastmodified>`);
-    const provider = await createProviderListing(SELF_RESPONSE, formatResponse('/dav/a.txt', propstat));
+    const provider = await createProviderWithListing(SELF_RESPONSE, formatResponse('/dav/a.txt', propstat));
 
     expect(await provider.list('/')).toMatchObject([{ name: 'a.txt', modifiedAt: expectedModifiedAt }]);
   });
@@ -74,15 +74,15 @@ it.each([
   ['/other/evil', []],
   ['/dav/100%', ['100%']],
 ])('lists no path outside the directory for the href %s', async (href, expectedNames) => {
-  const provider = await createProviderListing(SELF_RESPONSE, formatResponse(href, FILE_PROPSTAT));
+  const provider = await createProviderWithListing(SELF_RESPONSE, formatResponse(href, FILE_PROPSTAT));
 
   expect(await listNames(provider)).toEqual(expectedNames);
 });
 
-it('lists every entry of a reply that spans many slices', async () => {
+it('lists every entry of a response that spans many slices', async () => {
   const names = Array.from({ length: 1000 }, (_, index) => `${index}.txt`);
   const responses = names.map((name) => formatResponse(`/dav/${name}`, FILE_PROPSTAT));
-  const provider = await createProviderListing(SELF_RESPONSE, ...responses);
+  const provider = await createProviderWithListing(SELF_RESPONSE, ...responses);
 
   expect(await listNames(provider)).toEqual(names.sort());
 });
@@ -90,13 +90,13 @@ it('lists every entry of a reply that spans many slices', async () => {
 it.each([
   ['an HTML login page', () => new Response('<!DOCTYPE html><html><body>Sign in</body></html>')],
   ['an empty body', () => createEmptyResponse(207)],
-  ['a truncated reply', () => createXmlResponse(`<D:multistatus xmlns:D="DAV:">${SELF_RESPONSE}`, 207)],
+  ['a truncated response', () => createXmlResponse(`<D:multistatus xmlns:D="DAV:">${SELF_RESPONSE}`, 207)],
   [
-    'a reply without the directory',
+    'a response without the directory',
     () => createMultistatusResponse([formatResponse('/dav/a/', DIRECTORY_PROPSTAT)]),
   ],
 ])('rejects %s instead of listing nothing', async (_description, createResponse) => {
-  const provider = await createProviderAnswering(createResponse);
+  const provider = await createProviderWithResponse(createResponse);
 
   await expectVolumeError(provider.list('/'), 'invalidResponse');
 });
@@ -104,7 +104,7 @@ it.each([
 it.each([200, 400, 405, 501])(
   'fails its test with notWebDav for an HTML page with status %i',
   async (status) => {
-    const provider = await createProviderAnswering(() => new Response('<html></html>', { status }));
+    const provider = await createProviderWithResponse(() => new Response('<html></html>', { status }));
 
     await expectVolumeError(provider.test(), 'notWebDav');
   },

@@ -1,5 +1,5 @@
-/** Resolves when `promise` does or after `timeoutMs`, whichever is first. The work itself goes on. */
-export async function waitAtMost(promise: Promise<unknown>, timeoutMs: number): Promise<void> {
+/** Resolves when `promise` does or after `timeoutMs`, whichever is first. The work behind `promise` continues. */
+export async function waitWithTimeout(promise: Promise<unknown>, timeoutMs: number): Promise<void> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const timeout = new Promise((resolve) => {
     timer = setTimeout(resolve, timeoutMs);

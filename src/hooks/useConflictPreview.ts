@@ -1,6 +1,5 @@
 import { useCallback } from 'react';
 
-import { measureItems } from '@/lib/details/measureItems';
 import type { DirectoryLocation, FileItem } from '@/lib/files/FileItem';
 import { type ConflictPreview, previewConflicts } from '@/lib/text/describeConflicts';
 
@@ -25,17 +24,4 @@ export function useConflictPreview(
     [getProvider, items, volumeId, path],
   );
   return useAsyncResult(loadPreview).value;
-}
-
-export function useOlderVersionCount(items: [FileItem, ...FileItem[]]): number {
-  const { findVolume } = useServices().volumes;
-  const measureDirectories = useCallback(
-    async (signal: AbortSignal) => {
-      const volume = findVolume(items[0].volumeId);
-      const directories = items.filter((item) => item.isDir);
-      return volume?.kind === 'cloud' ? measureItems(volume.provider, directories, { signal }) : null;
-    },
-    [findVolume, items],
-  );
-  return useAsyncResult(measureDirectories).value?.olderVersionCount ?? 0;
 }

@@ -14,7 +14,7 @@ import { createTemporaryPath, getTargetFields } from './writeRecords';
  * Gives the complete `stagedItem` its final name and commits `record`. Resolves to null when the name turns out
  * to be taken and the policy skips the item. After a rejection, the caller recovers the record.
  */
-export async function renameIntoPlace(
+export async function renameToFinalPath(
   context: OperationContext,
   request: TargetRequest,
   target: Target,
@@ -30,7 +30,7 @@ export async function renameIntoPlace(
       return null;
     }
     await journal.saveRecord(record, getTargetFields(nextTarget));
-    return renameIntoPlace(context, request, nextTarget, record, stagedItem);
+    return renameToFinalPath(context, request, nextTarget, record, stagedItem);
   }
 
   const currentTarget = await refreshTarget(context, request, target);
