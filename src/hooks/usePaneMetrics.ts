@@ -7,6 +7,7 @@ import { useIsWideLayout } from './useIsWideLayout';
 
 /** Above this font scale, size and date no longer fit their columns. */
 const MAX_COLUMNS_FONT_SCALE = 1.1;
+const MIN_GRID_COLUMN_COUNT = 2;
 
 interface PaneMetrics {
   paneWidth: number;
@@ -22,6 +23,6 @@ export function usePaneMetrics(): PaneMetrics {
   return {
     paneWidth,
     hasColumns: paneWidth >= COLUMNS_MIN_PANE_WIDTH && fontScale <= MAX_COLUMNS_FONT_SCALE,
-    gridColumnCount: Math.max(2, Math.round(paneWidth / GRID_COLUMN_WIDTH)),
+    gridColumnCount: Math.max(MIN_GRID_COLUMN_COUNT, Math.round(paneWidth / GRID_COLUMN_WIDTH)),
   };
 }

@@ -13,6 +13,8 @@ import { type Comparison, type ComparisonBasis, SIDES } from '@/lib/compare/Comp
 import { BASIS_TEXT, describeComparisonStatus } from '@/lib/text/comparisonText';
 import { formatLocationName } from '@/lib/text/locationText';
 
+const PROGRESS_HEIGHT = 3;
+
 interface ComparisonHeaderProps {
   comparison: Comparison;
   onBasisChange(basis: ComparisonBasis): void;
@@ -56,7 +58,9 @@ export function ComparisonHeader({
         <View style={styles.status}>
           <View style={styles.statusText}>
             <AppText variant="control">{status}</AppText>
-            {state === 'running' && <LinearProgress label="Comparing" progress={null} height={3} />}
+            {state === 'running' && (
+              <LinearProgress label="Comparing" progress={null} height={PROGRESS_HEIGHT} />
+            )}
           </View>
           {state === 'running' ? (
             <PillButton variant="tonal" icon="stop" label="Stop" onPress={onStop} />

@@ -19,17 +19,22 @@ export function DetailActions({ selection }: { selection: ItemSelection }): Reac
   const isReadOnly = !useVolume(item.volumeId)?.writable;
   const isOneFile = selection.items.length === 1 && !item.isDir;
 
-  function sendToOtherApp(sendFile: typeof openFile): void {
+  function sendToExternalApp(sendFile: typeof openFile): void {
     confirmOverlay(() => sendFile(services, item).catch(services.messages.showError));
   }
 
   const actions: Action[] = [
-    { label: 'Open', icon: 'open-in-new', isDisabled: !isOneFile, onPress: () => sendToOtherApp(openFile) },
+    {
+      label: 'Open',
+      icon: 'open-in-new',
+      isDisabled: !isOneFile,
+      onPress: () => sendToExternalApp(openFile),
+    },
     {
       label: 'Share',
       icon: 'share-variant-outline',
       isDisabled: !isOneFile,
-      onPress: () => sendToOtherApp(shareFile),
+      onPress: () => sendToExternalApp(shareFile),
     },
     {
       label: 'Rename',

@@ -21,6 +21,8 @@ import type { OverlayProps } from '@/stores/overlayStore';
 import { ChecksumRow } from './ChecksumRow';
 import { DetailActions } from './DetailActions';
 
+const KILOBYTE = 1000;
+
 export function DetailsSheet({ selection }: OverlayProps['details']): ReactElement {
   const { getLabel, getProvider } = useServices().volumes;
   const { items } = selection;
@@ -70,7 +72,7 @@ export function DetailsSheet({ selection }: OverlayProps['details']): ReactEleme
 function describeSize({ state, byteCount }: Measurement): string {
   if (state === 'running') return `Counting… ${formatByteSize(byteCount)}`;
   const exactSize = formatCount(byteCount, 'byte');
-  return byteCount < 1000 ? exactSize : `${formatByteSize(byteCount)} (${exactSize})`;
+  return byteCount < KILOBYTE ? exactSize : `${formatByteSize(byteCount)} (${exactSize})`;
 }
 
 /** Why the totals can be too low. */

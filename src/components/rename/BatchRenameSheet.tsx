@@ -8,7 +8,7 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { PillButton } from '@/components/ui/PillButton';
 import { useServices } from '@/hooks/useServices';
 import { getParentLocation } from '@/lib/files/locations';
-import { createRenamePlanner, type RenamePlan } from '@/lib/rename/createRenamePlanner';
+import { createRenamePlanner, type RenamePlan, type RenameRow } from '@/lib/rename/createRenamePlanner';
 import { DEFAULT_RENAME_RULE, type RenameRule } from '@/lib/rename/RenameRule';
 import { parseWholeNumber } from '@/lib/text/parseWholeNumber';
 import { formatCount } from '@/lib/text/quantities';
@@ -38,10 +38,7 @@ export function BatchRenameSheet({ selection }: OverlayProps['batchRename']): Re
   // Deferred, so that each typed character shows before the preview of thousands of names follows.
   const values = useDeferredValue(useWatch({ control }));
   const plan = useMemo(() => planRename(createRule(values)), [planRename, values]);
-  const rows = useMemo(
-    () => [...plan.rows].sort((first, second) => Number(!first.problem) - Number(!second.problem)),
-    [plan],
-  );
+  const rows = useMemo(() => [...plan.rows].sort(compareProblemsFirst), [plan]);
   const isNumberValid = parseWholeNumber(values.firstNumber ?? '') !== null;
 
   const submitForm = handleSubmit((submittedValues) => {
@@ -90,6 +87,10 @@ function createRule({ firstNumber = '', ...values }: Partial<RenameFormValues>):
     ...values,
     firstNumber: parseWholeNumber(firstNumber) ?? DEFAULT_RENAME_RULE.firstNumber,
   };
+}
+
+function compareProblemsFirst(first: RenameRow, second: RenameRow): number {
+  return Number(!first.problem) - Number(!second.problem);
 }
 
 function getSubmitLabel({ changedCount, problemCount }: RenamePlan): string {

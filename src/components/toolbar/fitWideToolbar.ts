@@ -3,7 +3,8 @@ import { MIN_TOUCH_TARGET } from '@/constants/layout';
 const FULL_TITLE_WIDTH = 200;
 const COMPACT_TITLE_WIDTH = 112;
 const LABELED_ACTIONS_WIDTH = 640;
-const ICON_ACTIONS_WIDTH = 10 * MIN_TOUCH_TARGET;
+const ACTION_COUNT = 10;
+const ICON_ACTIONS_WIDTH = ACTION_COUNT * MIN_TOUCH_TARGET;
 
 export interface WideToolbarFit {
   hasFullTitle: boolean;

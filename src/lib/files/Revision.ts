@@ -1,5 +1,7 @@
 import type { FileItem } from './FileItem';
 
+const SECOND_MS = 1000;
+
 /** The attributes that change when a file's content does. */
 export type Revision = Pick<FileItem, 'size' | 'modifiedAt' | 'remoteId'>;
 
@@ -18,6 +20,6 @@ export function isSameRevision(first: Revision, second: Revision): boolean {
 /** Some volumes report milliseconds in a listing and whole seconds from `stat`. */
 function isSameTime(first: number | null, second: number | null): boolean {
   if (first === null || second === null) return first === second;
-  const hasWholeSeconds = first % 1000 === 0 || second % 1000 === 0;
-  return hasWholeSeconds ? Math.abs(first - second) < 1000 : first === second;
+  const hasWholeSeconds = first % SECOND_MS === 0 || second % SECOND_MS === 0;
+  return hasWholeSeconds ? Math.abs(first - second) < SECOND_MS : first === second;
 }

@@ -2,7 +2,7 @@ import { describeErrorCode } from '@/lib/errors/describeError';
 import { describeNameViolation } from '@/lib/text/itemText';
 
 import type { FileItem } from './FileItem';
-import { findNameViolation, getComparisonKey, type NameRules } from './names';
+import { createTakenNameCheck, findNameViolation, getComparisonKey, type NameRules } from './names';
 import { joinPath } from './paths';
 import { isAppInternalItem } from './visibility';
 
@@ -25,6 +25,6 @@ export function findNewNameError(
   if (isAppInternalItem({ path: joinPath(directoryPath, nameKey) }))
     return describeNameViolation('reserved', rules);
 
-  const isTaken = otherItems.some((item) => getComparisonKey(item.name, rules) === nameKey);
-  return isTaken ? describeErrorCode('alreadyExists').title : null;
+  const isTaken = createTakenNameCheck(otherItems, rules);
+  return isTaken(name) ? describeErrorCode('alreadyExists').title : null;
 }

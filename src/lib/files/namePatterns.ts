@@ -1,6 +1,6 @@
 /** Code units that attach to the preceding character in decomposed text: accents, kana marks and Hangul jamo. */
 const COMBINING_RANGES = '\\u0300-\\u036f\\u0653-\\u0655\\u1160-\\u11ff\\u3099\\u309a';
-const CHARACTERS = new RegExp(`[^][${COMBINING_RANGES}]*`, 'g');
+const CHARACTER_PATTERN = new RegExp(`[^][${COMBINING_RANGES}]*`, 'g');
 const SYNTAX_CHARACTERS = /[\\^$.*+?()[\]{}|]/g;
 
 /**
@@ -15,7 +15,10 @@ export function compileNamePattern(
 ): RegExp {
   const source = text
     .normalize('NFC')
-    .replace(CHARACTERS, (character) => findCharacterPattern?.(character) ?? createLiteralPattern(character));
+    .replace(
+      CHARACTER_PATTERN,
+      (character) => findCharacterPattern?.(character) ?? createLiteralPattern(character),
+    );
   return new RegExp(`${source}(?![${COMBINING_RANGES}])`, isCaseSensitive ? 'g' : 'gi');
 }
 

@@ -20,7 +20,7 @@ interface SortEntry {
 
 const NON_ASCII_CHARACTER = /[^\u0000-\u007f]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
-const NUMBERS = /0*(\d+)/g;
+const NUMBER_PATTERN = /0*(\d+)/g;
 const DIGIT_ZERO_CODE = 48;
 
 /** Directories come first in both directions. Ties are ordered by name, then keep the listing's order. */
@@ -48,7 +48,7 @@ export function createNaturalSortKey(name: string): string {
   const unaccentedName = NON_ASCII_CHARACTER.test(name)
     ? name.normalize('NFD').replace(COMBINING_MARKS, '')
     : name;
-  return unaccentedName.toLowerCase().replace(NUMBERS, prefixWithLength);
+  return unaccentedName.toLowerCase().replace(NUMBER_PATTERN, prefixWithLength);
 }
 
 function prefixWithLength(_match: string, digits: string): string {

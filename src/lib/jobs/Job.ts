@@ -135,11 +135,10 @@ export class Job {
     this.progressTimer = undefined;
     const { counters, outcomes, skippedUnsafe } = this.progress;
     const isRunning = this.snapshot.state === 'running';
+    const haveOutcomesGrown = outcomes.length > this.snapshot.outcomes.length * OUTCOME_GROWTH_FACTOR;
     this.updateSnapshot({
       ...counters,
-      ...(outcomes.length > this.snapshot.outcomes.length * OUTCOME_GROWTH_FACTOR && {
-        outcomes: [...outcomes],
-      }),
+      ...(haveOutcomesGrown && { outcomes: [...outcomes] }),
       skippedUnsafe,
       bytesPerSecond: isRunning ? this.speedMeter.measureBytesPerSecond(counters.bytesDone) : null,
     });

@@ -10,9 +10,10 @@ export function admitJobs(jobs: Job[]): void {
   for (const job of activeJobs) {
     const { isAdmitted, pauseReason, signal } = job.control;
     if (isAdmitted || pauseReason !== null || signal.aborted) continue;
-    if (!activeJobs.some((other) => other.control.isAdmitted && areCompeting(job, other))) {
-      job.control.admitJob();
-    }
+    const isBlocked = activeJobs.some(
+      (otherJob) => otherJob.control.isAdmitted && areCompeting(job, otherJob),
+    );
+    if (!isBlocked) job.control.admitJob();
   }
 }
 

@@ -33,8 +33,8 @@ export function createJobQueue(dependencies: JobDependencies): JobQueue {
       onSnapshotChange: publishSnapshots,
     };
     const job = new Job(journal, { ...dependencies, cleanupQueue }, listeners);
-    for (const other of jobsById.values()) {
-      if (!other.isFinished) job.reservations.linkConcurrentJob(other.reservations);
+    for (const otherJob of jobsById.values()) {
+      if (!otherJob.isFinished) job.reservations.linkConcurrentJob(otherJob.reservations);
     }
     const { request } = journal.header;
     if (request.op === 'restore') trash.exemptFromPurge(request.entries);

@@ -28,6 +28,7 @@ export function summarizeResults(
 function mapToOriginalPaths(outcomes: ItemOutcome[], entries: TrashEntry[]): ItemOutcome[] {
   const originalPathsById = new Map(entries.map(({ id, originalPath }) => [id, originalPath]));
   return outcomes.map((outcome) => {
+    // The segments are `.trash`, the entry's id, the item's name, and any names below the item.
     const [, entryId = '', , ...innerNames] = splitPath(outcome.path);
     const originalPath = originalPathsById.get(entryId);
     return originalPath ? { ...outcome, path: joinPath(originalPath, innerNames.join('/')) } : outcome;

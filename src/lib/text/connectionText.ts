@@ -28,5 +28,6 @@ export const CONNECTION_TEXT = {
 
 /** `Network share · nas.local`, `Cloud bucket · family-photos`. */
 export function describeConnection({ kind, endpoint, container }: Connection): string {
-  return `${CONNECTION_TEXT[kind].title} · ${kind === 'cloud' ? container : endpoint.replace(/^https?:\/\//, '')}`;
+  const addressText = kind === 'cloud' ? container : endpoint.replace(/^https?:\/\//, '');
+  return `${CONNECTION_TEXT[kind].title} · ${addressText}`;
 }

@@ -17,7 +17,8 @@ export function formatCount(count: number, singularNoun: string, pluralNoun = `$
 export function formatByteSize(byteCount: number): string {
   const [value, unit] = prettyBytes(Math.round(byteCount)).toUpperCase().split(' ');
   const fractionDigitCount = Number(value) < 10 || byteCount >= GIGABYTE ? 1 : 0;
-  return `${Number(Number(value).toFixed(fractionDigitCount))} ${unit}`;
+  const roundedValue = Number(Number(value).toFixed(fractionDigitCount));
+  return `${roundedValue} ${unit}`;
 }
 
 /** `1.3 of 2.1 GB`, or `300 MB of 2.1 GB` when the units differ. */

@@ -13,5 +13,6 @@ export function isRequestStale({ requestedAt }: JournalHeader): boolean {
 
 /** A date far in the future comes from a wrong clock, not from a change. */
 export function isModifiedSinceRequest({ modifiedAt }: FileItem, { requestedAt }: JournalHeader): boolean {
-  return modifiedAt !== null && modifiedAt > requestedAt && dayjs().add(1, 'day').isAfter(modifiedAt);
+  const maxPlausibleDate = dayjs().add(1, 'day');
+  return modifiedAt !== null && modifiedAt > requestedAt && maxPlausibleDate.isAfter(modifiedAt);
 }

@@ -6,7 +6,7 @@ import { planTransfers } from '../transfer/planTransfers';
 
 export async function runMove(context: OperationContext, request: TransferRequest): Promise<void> {
   const options = { deletesSources: true, excludesOlderVersions: request.excludesOlderVersions };
-  await moveItems(context, await planTransfers(context, request), (rest) =>
-    copyItems(context, rest, options),
+  await moveItems(context, await planTransfers(context, request), (transfersToCopy) =>
+    copyItems(context, transfersToCopy, options),
   );
 }

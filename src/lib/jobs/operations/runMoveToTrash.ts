@@ -40,8 +40,8 @@ export async function runMoveToTrash(context: OperationContext, request: DeleteR
     await context.tasks.drain();
     // `moveItems` counts these again.
     context.progress.addTotals(-transfers.length, 0);
-    await moveItems(context, transfers, async (rest) => {
-      for (const transfer of rest) await moveAllOrNothing(context, transfer);
+    await moveItems(context, transfers, async (transfersToCopy) => {
+      for (const transfer of transfersToCopy) await moveAllOrNothing(context, transfer);
     });
   }
 }

@@ -35,7 +35,8 @@ async function prepareTransfer(
   entry: TrashEntry,
 ): Promise<Transfer | null> {
   const item = await root.provider.stat({ path: entry.trashPath });
-  if (!item && !context.journal.findRecord('trash', entry.id) && !(await context.trash.hasEntry(entry.id))) {
+  const isUnexpectedlyMissing = !item && !context.journal.findRecord('trash', entry.id);
+  if (isUnexpectedlyMissing && !(await context.trash.hasEntry(entry.id))) {
     throw new JobError('notInTrash', `entryId=${entry.id} was restored or deleted before this job ran`);
   }
   // The journal is ordered, and the move awaits a later line of it.

@@ -35,12 +35,12 @@ export function createJobProvider(provider: VolumeProvider, control: JobControl)
   }
 
   async function runWrite(
-    write: (options: WriteOptions) => Promise<WriteResult>,
+    sendWrite: (options: WriteOptions) => Promise<WriteResult>,
     options?: WriteOptions,
   ): Promise<WriteResult> {
     await control.waitUntilRunnable();
     try {
-      return await write({ ...options, signal: combineSignals(options), runResumable });
+      return await sendWrite({ ...options, signal: combineSignals(options), runResumable });
     } catch (error) {
       control.pauseOrRethrow(error, provider);
       throw error;
@@ -101,7 +101,8 @@ export function createJobProvider(provider: VolumeProvider, control: JobControl)
     isVersioningEnabled:
       isVersioningEnabled && (() => runCall(() => isVersioningEnabled.call(provider, { signal }))),
     getUsage: getUsage && (() => runCall(() => getUsage.call(provider))),
-    setModifiedAt: setModifiedAt && ((path, time) => runCall(() => setModifiedAt.call(provider, path, time))),
+    setModifiedAt:
+      setModifiedAt && ((path, modifiedAt) => runCall(() => setModifiedAt.call(provider, path, modifiedAt))),
     getLocalUri: provider.getLocalUri?.bind(provider),
     scanMedia: provider.scanMedia?.bind(provider),
   };

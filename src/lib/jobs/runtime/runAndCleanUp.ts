@@ -25,7 +25,7 @@ export async function runAndCleanUp(
   const { control, journal, progress, reservations } = jobParts;
   const { cleanupQueue } = services;
 
-  async function execute(): Promise<void> {
+  async function executeWhenReady(): Promise<void> {
     await journalReady;
     await control.waitUntilRunnable().finally(() => cleanupQueue.removeJournal(journal));
     await executeOperation(operation, jobParts, services);
@@ -43,7 +43,7 @@ export async function runAndCleanUp(
     return { state: 'failed', error };
   }
 
-  const execution = execute();
+  const execution = executeWhenReady();
   const result = await rejectOnAbort(execution, control.signal).then(getCompletionResult, getFailureResult);
   await journal.saveHeader({ hasEnded: true });
 

@@ -13,7 +13,8 @@ import { tryMoveByRename } from './tryMoveByRename';
 export async function moveItems(
   context: OperationContext,
   transfers: Transfer[],
-  moveByCopy = (rest: Transfer[]): Promise<void> => copyItems(context, rest, { deletesSources: true }),
+  moveByCopy = (remainingTransfers: Transfer[]): Promise<void> =>
+    copyItems(context, remainingTransfers, { deletesSources: true }),
 ): Promise<void> {
   const transfersToCopy = new Set<Transfer>();
   const mergedDirectoryPaths: string[] = [];

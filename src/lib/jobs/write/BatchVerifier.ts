@@ -9,6 +9,8 @@ const MAX_BATCH_FILE_COUNT = 1000;
 const MAX_BATCH_BYTE_COUNT = 32 * 1024 * 1024;
 /** One `stat` request costs about as much as this many rows of a listing. */
 const ROWS_PER_STAT = 10;
+/** Between its limits, a full batch has one file for this many rows of the directory's listing. */
+const ROWS_PER_BATCH_FILE = 3;
 
 type Listing = Map<string, FileItem>;
 
@@ -57,7 +59,8 @@ export class BatchVerifier {
 
   private isBatchDue(): boolean {
     const fileCount = this.batchResolvers.length;
-    const fullFileCount = Math.min(Math.max(MIN_BATCH_FILE_COUNT, this.rowCount / 3), MAX_BATCH_FILE_COUNT);
+    const scaledFileCount = Math.max(MIN_BATCH_FILE_COUNT, this.rowCount / ROWS_PER_BATCH_FILE);
+    const fullFileCount = Math.min(scaledFileCount, MAX_BATCH_FILE_COUNT);
     const isFull = fileCount >= fullFileCount || this.batchByteCount >= MAX_BATCH_BYTE_COUNT;
     return isFull || (fileCount > 0 && this.activeWriteCount === 0);
   }

@@ -50,7 +50,8 @@ async function findRemovableFile(
   isSourcePresent: boolean,
 ): Promise<FileItem | null> {
   const item = await provider.stat({ path, remoteId: committedRevision?.remoteId });
-  if (!item && !(committedRevision?.remoteId && (await provider.stat({ path })))) return null;
+  const replacementItem = !item && committedRevision?.remoteId ? await provider.stat({ path }) : null;
+  if (!item && !replacementItem) return null;
 
   const isUnchanged = item && committedRevision && isSameRevision(item, committedRevision);
   if (isUnchanged && isSourcePresent) return item;

@@ -31,6 +31,9 @@ const PROPFIND_BODY =
   '<?xml version="1.0" encoding="utf-8"?><D:propfind xmlns:D="DAV:"><D:prop>' +
   '<D:resourcetype/><D:getcontentlength/><D:getlastmodified/></D:prop></D:propfind>';
 
+/** Excludes 424, which only says that another member failed. */
+const FAILURE_STATUS_LINE = /HTTP\/[\d.]+ (?!424)([45]\d\d)/;
+
 /** Where a status means more than it does in plain HTTP. 409 reports a missing parent. */
 const CODES_BY_METHOD: Partial<Record<HttpMethod, Record<number, VolumeErrorCode>>> = {
   PROPFIND: { 400: 'notWebDav', 405: 'notWebDav', 501: 'notWebDav' },
@@ -121,10 +124,11 @@ export function createWebDavError(response: HttpResponse): VolumeError {
   return createResponseError({ ...response, status }, CODES_BY_METHOD[response.request.method]?.[status]);
 }
 
-/** For a 207, the first failure in its body. 424 only says that another member failed. */
+/** For a 207, the first failure in its body, or 500 when the body names none. */
 function getFailureStatus(response: HttpResponse): number {
   if (response.status !== 207) return response.status;
-  return Number(/HTTP\/[\d.]+ (?!424)([45]\d\d)/.exec(decodeBody(response))?.[1] ?? 500);
+  const statusText = FAILURE_STATUS_LINE.exec(decodeBody(response))?.[1];
+  return Number(statusText ?? 500);
 }
 
 /**

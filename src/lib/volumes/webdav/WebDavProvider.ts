@@ -182,5 +182,7 @@ export class WebDavProvider implements VolumeProvider {
 
 /** A slash or a dot segment would address another resource, so it stays percent-encoded. */
 function getSafeName({ segments }: WebDavResource): string {
-  return (segments.at(-1) ?? '').replaceAll('/', '%2F').replace(/^\.(?=\.?$)/, '%2E');
+  const name = segments.at(-1) ?? '';
+  if (name === '.' || name === '..') return name.replace('.', '%2E');
+  return name.replaceAll('/', '%2F');
 }
