@@ -1,8 +1,9 @@
-import { XMLParser } from 'fast-xml-parser';
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+
+import { XMLParser } from 'fast-xml-parser';
 
 const REPOSITORY_DIRECTORY = path.resolve(__dirname, '..');
 

@@ -1,6 +1,7 @@
 /** Reports on the output of `expo export --platform android --source-maps --dump-assetmap`. */
 import fs from 'node:fs';
 import path from 'node:path';
+
 import prettyBytes from 'pretty-bytes';
 
 const OUTPUT_DIRECTORY = 'dist';

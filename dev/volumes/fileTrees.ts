@@ -1,5 +1,5 @@
-import { getParentPath, joinPath, ROOT_PATH, splitPath } from '@/lib/files/paths';
 import type { FileItem } from '@/lib/files/FileItem';
+import { getParentPath, joinPath, ROOT_PATH, splitPath } from '@/lib/files/paths';
 import { collectBytes, createByteContent } from '@/lib/volumes/chunks';
 import { VolumeError } from '@/lib/volumes/VolumeError';
 import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';

@@ -1,7 +1,7 @@
 import type { Side } from '@/lib/compare/Comparison';
+import type { DirectoryLocation, FileItem, ItemReference } from '@/lib/files/FileItem';
 import { getLocationKey, parseLocationKey } from '@/lib/files/locations';
 import { ROOT_PATH } from '@/lib/files/paths';
-import type { DirectoryLocation, FileItem, ItemReference } from '@/lib/files/FileItem';
 import { INTERNAL_VOLUME_ID } from '@/lib/volumes/StorageVolume';
 
 import type { StoredPane } from './storedFormats';

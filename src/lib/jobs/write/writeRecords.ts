@@ -1,5 +1,5 @@
-import { getRevision } from '@/lib/files/Revision';
 import { joinPath } from '@/lib/files/paths';
+import { getRevision } from '@/lib/files/Revision';
 import { TEMPORARY_NAME_SUFFIX } from '@/lib/files/visibility';
 import { createId } from '@/lib/storage/createId';
 

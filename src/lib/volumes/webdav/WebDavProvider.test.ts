@@ -1,5 +1,5 @@
-import { getItem, writeFileTree } from '../../../../dev/volumes/fileTrees';
 import { WRONG_SECRET } from '../../../../dev/testLogins';
+import { getItem, writeFileTree } from '../../../../dev/volumes/fileTrees';
 import { createTextContent, expectVolumeError } from '../../../../test/contract/contractFixtures';
 import { createFakeShare, dropFirstResponse } from '../../../../test/fakes/http/fakeRemotes';
 import { createMultistatusResponse, formatResponse } from '../../../../test/fakes/http/FakeWebDavServer';

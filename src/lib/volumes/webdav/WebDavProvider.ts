@@ -5,9 +5,9 @@ import { TEMPORARY_NAME_SUFFIX } from '@/lib/files/visibility';
 import { createId } from '@/lib/storage/createId';
 
 import { createByteContent } from '../chunks';
-import { REMOTE_TRAITS, type RemoteAccount, type RemoteEnvironment } from '../http/RemoteEnvironment';
 import type { RequestOptions } from '../http/HttpMessage';
 import { readRemoteFile } from '../http/readRemoteFile';
+import { REMOTE_TRAITS, type RemoteAccount, type RemoteEnvironment } from '../http/RemoteEnvironment';
 import { sendResumable } from '../http/sendResumable';
 import { hasVolumeErrorCode, isConnectivityError, VolumeError } from '../VolumeError';
 import type {
