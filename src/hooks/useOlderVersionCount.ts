@@ -2,11 +2,12 @@ import { useCallback } from 'react';
 
 import { measureItems } from '@/lib/details/measureItems';
 import type { FileItem } from '@/lib/files/FileItem';
+import type { NonEmptyArray } from '@/lib/files/groupItems';
 
 import { useAsyncResult } from './useAsyncResult';
 import { useServices } from './useServices';
 
-export function useOlderVersionCount(items: [FileItem, ...FileItem[]]): number {
+export function useOlderVersionCount(items: NonEmptyArray<FileItem>): number {
   const { findVolume } = useServices().volumes;
   const measureDirectories = useCallback(
     async (signal: AbortSignal) => {

@@ -23,7 +23,8 @@ import { RootNavigator } from './RootNavigator';
 export function AppShell(): ReactElement {
   const preference = useStore(useServices().settings, (settings) => settings.theme);
   const systemScheme = useColorScheme();
-  const theme = (preference === 'system' ? systemScheme : preference) === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const colorScheme = preference === 'system' ? systemScheme : preference;
+  const theme = colorScheme === 'dark' ? DARK_THEME : LIGHT_THEME;
   // Paper follows the reduced-motion setting by itself only when it is given no theme.
   const animation = { scale: useReducedMotion() ? 0 : 1 };
 

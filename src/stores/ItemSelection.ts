@@ -1,9 +1,10 @@
 import type { FileItem } from '@/lib/files/FileItem';
+import type { NonEmptyArray } from '@/lib/files/groupItems';
 import type { RenameRequest } from '@/lib/jobs/JobRequest';
 
 /** Items of one directory that an action applies to. */
 export interface ItemSelection {
-  items: [FileItem, ...FileItem[]];
+  items: NonEmptyArray<FileItem>;
   /** Unselected older versions, one of which becomes current if `items` are removed. */
   exposedVersions: FileItem[];
 }

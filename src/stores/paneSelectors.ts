@@ -34,10 +34,10 @@ export function getSelectedItems(visibleItems: FileItem[], selection: string[]):
 }
 
 function memoizeByIdentity<Input extends object, Result>(
-  compute: (input: Input) => Result,
+  computeResult: (input: Input) => Result,
 ): (input: Input) => Result {
   const cache = new WeakMap<Input, Result>();
-  return (input) => getOrCompute(cache, input, () => compute(input));
+  return (input) => getOrCompute(cache, input, () => computeResult(input));
 }
 
 function getOrCompute<Key, Value>(

@@ -1,4 +1,5 @@
 import { getErrorCode } from '@/lib/errors/describeError';
+import { isPasswordErrorCode } from '@/lib/errors/isPasswordErrorCode';
 import type { FileItem } from '@/lib/files/FileItem';
 import { ROOT_PATH } from '@/lib/files/paths';
 
@@ -9,7 +10,7 @@ import { runWithProgressDialog } from './runWithProgressDialog';
 export function browseArchive(services: AppServices, archive: FileItem, password?: string): void {
   openArchiveInPane(services, archive, password).catch((error: unknown) => {
     const errorCode = getErrorCode(error);
-    if (errorCode !== 'passwordRequired' && errorCode !== 'wrongPassword') {
+    if (!isPasswordErrorCode(errorCode)) {
       services.messages.showErrorCode(errorCode);
       return;
     }

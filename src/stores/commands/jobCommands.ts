@@ -1,3 +1,4 @@
+import { isPasswordErrorCode } from '@/lib/errors/isPasswordErrorCode';
 import type { FileItem } from '@/lib/files/FileItem';
 import { getParentLocation } from '@/lib/files/locations';
 import { listPathsFromRoot } from '@/lib/files/paths';
@@ -48,7 +49,7 @@ export function requestPermanentDelete({ overlays }: AppServices, job: TransferJ
 
 /** Asks for the password first when that is what the job lacked. */
 export function retryJob({ jobQueue, overlays }: AppServices, { id, request, error }: TransferJob): void {
-  if (request.op === 'extract' && (error === 'wrongPassword' || error === 'passwordRequired')) {
+  if (request.op === 'extract' && isPasswordErrorCode(error)) {
     overlays.openOverlay({
       kind: 'password',
       archive: request.archive,

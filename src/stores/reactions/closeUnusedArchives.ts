@@ -8,6 +8,9 @@ import type { AppServices } from '../AppServices';
 import { isArchiveVolumeId } from '../archiveVolumes';
 import { popLocation } from '../PaneState';
 
+/** One second longer than the undo window, whose end emits no event. */
+const RECHECK_DELAY_MS = (UNDO_WINDOW_SECONDS + 1) * 1000;
+
 /** Closes a browsed archive once no pane shows it or would go back to it, and no clipboard or job needs it. */
 export function closeUnusedArchives({
   archiveVolumes,
@@ -52,7 +55,7 @@ export function closeUnusedArchives({
   jobQueue.subscribe(() => {
     clearTimeout(recheckTimer);
     if (archiveVolumes.listVolumeIds().length === 0) return;
-    recheckTimer = setTimeout(closeArchives, (UNDO_WINDOW_SECONDS + 1) * 1000);
+    recheckTimer = setTimeout(closeArchives, RECHECK_DELAY_MS);
   });
 }
 
