@@ -69,8 +69,9 @@ async function openSpooledStreamReader(
     if (!(error instanceof TrailingDataError && startsWithTarHeader(await readFirstBlock(content))))
       throw error;
   }
-  if (!isTarContent(await readFirstBlock(content), context.name))
+  if (!isTarContent(await readFirstBlock(content), context.name)) {
     return createSingleFileReader(content, context);
+  }
 
   const reader = createTarReader(() => readChunks(content), context);
   const entries: ArchiveEntry[] = [];

@@ -29,7 +29,7 @@ class RunInterruption extends Error {}
 /** Decodes the entries, from the first one on, into a spool file. */
 export class SevenZipDecoder {
   private readonly runExclusively = pLimit(1);
-  /** Where the entries that 7-Zip has verified lie in the spool. */
+  /** The spool range of each entry that 7-Zip has verified. */
   private ranges: ByteRange[] = [];
 
   constructor(
@@ -63,8 +63,8 @@ export class SevenZipDecoder {
     const log = new ExtractionLog(this.entries);
     const minByteCount = Math.max(MIN_RUN_BYTE_COUNT, this.spool.size * RUN_GROWTH_FACTOR);
     const onOutput = (bytes: Uint8Array): void => {
-      const hasEnough = log.verifiedRanges.length > lastIndex && log.outputByteCount >= minByteCount;
-      if (hasEnough || log.error) throw new RunInterruption();
+      const hasRequiredOutput = log.verifiedRanges.length > lastIndex && log.outputByteCount >= minByteCount;
+      if (hasRequiredOutput || log.error) throw new RunInterruption();
       // The output of earlier runs is already in the spool.
       this.spool.append(bytes.subarray(this.spool.size - log.outputByteCount));
       log.outputByteCount += bytes.length;

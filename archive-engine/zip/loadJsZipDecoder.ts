@@ -27,7 +27,7 @@ export async function loadJsZipDecoder(
   const [result] = await Promise.allSettled([JSZip.loadAsync(await collectBytes(readChunks(source)))]);
   if (result.status === 'rejected') return null;
 
-  // JSZip keys entries by a normalised name, so `../a.txt` or a second `a.txt` replaces `a.txt`.
+  // JSZip keys entries by a normalized name, so `../a.txt` or a second `a.txt` replaces `a.txt`.
   const { files } = result.value;
   const hasEveryEntry =
     Object.keys(files).length === zipEntries.length &&

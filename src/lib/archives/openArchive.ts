@@ -33,10 +33,8 @@ export async function openArchive(
       totals: await session.call((engine) => engine.openArchive(request)),
       listEntries: () => decodeEntries(session.readStream({ kind: 'listEntries' })),
       readEntries: () => decodeEntries(session.readStream({ kind: 'readEntries' })),
-      readEntry: (index, options) =>
-        decodeChunks(
-          session.readStream({ kind: 'readEntry', index, range: options?.range }, options?.signal),
-        ),
+      readEntry: (index, { range, signal: readSignal } = {}) =>
+        decodeChunks(session.readStream({ kind: 'readEntry', index, range }, readSignal)),
       isOpen: () => !session.hasEnded,
       close: () => session.close(),
     };

@@ -4,7 +4,7 @@ import { concatenateChunks } from '@/lib/volumes/chunks';
 import { MEBIBYTE } from '../archiveLimits';
 import type { StreamItem } from './streamItems';
 
-/** Consecutive stream items in one message. A number stands for a chunk of that many of `bytes`. */
+/** Consecutive stream items in one message. A number is the length of the next chunk in `bytes`. */
 export interface Batch {
   parts: (Exclude<StreamItem, { kind: 'chunk' }> | number)[];
   bytes: Uint8Array;
