@@ -18,7 +18,13 @@ export function admitJobs(jobs: Job[]): void {
 }
 
 function areCompeting(first: Job, second: Job): boolean {
-  return isTransferring(first) && isTransferring(second) && first.requiresNetwork === second.requiresNetwork;
+  if (!isTransferring(first) || !isTransferring(second)) return false;
+  return first.requiresNetwork === second.requiresNetwork && isArchiveJob(first) === isArchiveJob(second);
+}
+
+/** An archive job makes no progress while the app is in the background, so no copy may wait behind one. */
+function isArchiveJob({ snapshot }: Job): boolean {
+  return snapshot.op === 'zip' || snapshot.op === 'extract';
 }
 
 function isTransferring({ snapshot }: Job): boolean {

@@ -44,6 +44,23 @@ describe('scheduling', () => {
     expect((await queue.waitUntilFinished(secondJobId)).state).toBe('done');
   });
 
+  it('runs a copy beside an extraction whose engine does not respond', async () => {
+    const volume = await createVolume('phone', { '/a.zip': 'a' });
+    const harness = createJobHarness([volume], { archives: { openArchive: () => new Promise(() => {}) } });
+    const [archive] = await volume.list('/');
+    const destination = { volumeId: volume.volumeId, path: '/' };
+    harness.queue.enqueue({ op: 'extract', archive, destination, directoryName: 'a' });
+
+    const copyJob = await harness.runJob({
+      op: 'copy',
+      sources: [archive],
+      destination,
+      conflictPolicy: 'keepBoth',
+    });
+
+    expect(copyJob.state).toBe('done');
+  });
+
   it('runs a local transfer beside an upload', async () => {
     const { queue, source, enqueueTransfer } = await startBlockedTransfer('share');
 

@@ -62,14 +62,14 @@ export class HttpClient {
     const timer = new InactivityTimer(request.signal);
     try {
       // An abort frees the slot of a running request, and rejects a queued one without waiting for its turn.
-      const sendRequest = () => rejectOnAbort(this.transmit(request, timer, retryCount), timer.signal);
+      const sendRequest = () => rejectOnAbort(this.transmitRequest(request, timer, retryCount), timer.signal);
       return await rejectOnAbort(enqueueRequest(request, sendRequest), timer.signal);
     } finally {
       timer.dispose();
     }
   }
 
-  private async transmit(
+  private async transmitRequest(
     request: HttpRequest,
     timer: InactivityTimer,
     retryCount: number,

@@ -1,6 +1,6 @@
 import { VolumeError } from '../VolumeError';
 
-export const REQUEST_TIMEOUT_MS = 20_000;
+const REQUEST_TIMEOUT_MS = 20_000;
 
 /** A constant, because the default abort reason captures a stack trace for every request. */
 const DISPOSED_REASON = new Error('The request attempt has ended');

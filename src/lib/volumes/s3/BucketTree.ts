@@ -1,4 +1,5 @@
 import type { FileItem, ItemReference } from '@/lib/files/FileItem';
+import { groupBy } from '@/lib/files/groupItems';
 import { getBaseName, getParentPath, ROOT_PATH } from '@/lib/files/paths';
 
 import { VolumeError } from '../VolumeError';
@@ -31,7 +32,7 @@ export class BucketTree {
       const listedKeys = getListedKeys(page);
       exists ||= listedKeys.length > 0;
       const directoryPrefixes = new Set(listedKeys.map(getDirectoryPrefix));
-      const histories = groupByKey([...deferredEntries, ...page.entries]);
+      const histories = [...groupBy([...deferredEntries, ...page.entries], ({ key }) => key).values()];
       deferredEntries = page.isLast ? [] : (histories.pop() ?? []);
       yield [
         ...[...directoryPrefixes].flatMap((directoryPrefix) =>
@@ -105,14 +106,4 @@ export class BucketTree {
 /** The prefix of the directory that `key` is the marker of, or lies in. */
 function getDirectoryPrefix(key: string): string {
   return key.slice(0, key.lastIndexOf('/') + 1);
-}
-
-function groupByKey(entries: ObjectEntry[]): ObjectEntry[][] {
-  const historiesByKey = new Map<string, ObjectEntry[]>();
-  for (const entry of entries) {
-    const history = historiesByKey.get(entry.key) ?? [];
-    history.push(entry);
-    historiesByKey.set(entry.key, history);
-  }
-  return [...historiesByKey.values()];
 }

@@ -1,4 +1,5 @@
 import { forEachConcurrently } from '@/lib/async/forEachConcurrently';
+import { groupBy } from '@/lib/files/groupItems';
 
 import { MAX_REQUESTS_PER_HOST } from '../http/hostQueue';
 import { VolumeError } from '../VolumeError';
@@ -37,9 +38,12 @@ export class DirectoryDeleter {
       if (keptEntry) throw new VolumeError('notEmpty', `prefix=${prefix} holds key=${keptEntry.key}`);
       pages.push(entries);
     }
-    // Oldest first, so that an interrupted delete never makes an older version current.
-    await forEachConcurrently(pages.flat().reverse(), MAX_REQUESTS_PER_HOST, ({ key, versionId }) =>
-      this.client.deleteIfPresent(key, { versionId }, options),
-    );
+    const histories = [...groupBy(pages.flat().reverse(), ({ key }) => key).values()];
+    await forEachConcurrently(histories, MAX_REQUESTS_PER_HOST, async (oldestFirst) => {
+      // In sequence, so that an interrupted delete never makes an older version current.
+      for (const { key, versionId } of oldestFirst) {
+        await this.client.deleteIfPresent(key, { versionId }, options);
+      }
+    });
   }
 }
