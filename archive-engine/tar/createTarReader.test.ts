@@ -62,6 +62,18 @@ describe('the tar reader', () => {
     expect(entries).toMatchObject(EXPECTED_ENTRIES);
   });
 
+  it('omits a GNU volume label', async () => {
+    const tar = setTypeFlag(await createTar([{ name: 'label' }, ...ENTRIES]), 'V');
+
+    expect(await readArchive('a.tar', tar)).toMatchObject(EXPECTED_ENTRIES);
+  });
+
+  it('refuses a volume that starts with the remainder of a file', async () => {
+    const tar = setTypeFlag(await createTar(ENTRIES), 'M');
+
+    await expect(readArchive('a.tar', tar)).rejects.toMatchObject({ code: 'splitArchive' });
+  });
+
   it('reports a FIFO as a special entry', async () => {
     const tar = setTypeFlag(await createTar([{ name: 'pipe' }]), '6');
 

@@ -4,7 +4,6 @@ const CHECKSUM_START = 148;
 const CHECKSUM_END = 156;
 const TYPE_FLAG_OFFSET = 156;
 const SPACE = 0x20;
-const GNU_SPARSE_TYPE_FLAG = 'S'.charCodeAt(0);
 
 /** Tests the checksum, because tars from before POSIX have no magic bytes. */
 export function startsWithTarHeader(bytes: Uint8Array): boolean {
@@ -16,9 +15,9 @@ export function startsWithTarHeader(bytes: Uint8Array): boolean {
   );
 }
 
-export function isGnuSparseHeaderAt(bytes: Uint8Array, byteOffset: number): boolean {
+export function isHeaderOfType(bytes: Uint8Array, byteOffset: number, typeFlag: string): boolean {
   return (
-    bytes[byteOffset + TYPE_FLAG_OFFSET] === GNU_SPARSE_TYPE_FLAG &&
+    bytes[byteOffset + TYPE_FLAG_OFFSET] === typeFlag.charCodeAt(0) &&
     startsWithTarHeader(bytes.subarray(byteOffset))
   );
 }
