@@ -14,12 +14,12 @@ type EngineRpc = BirpcReturn<EngineFunctions, Partial<AppFunctions>>;
 
 /** The app's end of one engine worker, which reads one archive or writes one zip. */
 export class EngineSession {
-  private readonly lifetime = new AbortController();
   private readonly worker: WorkerHandle;
   private readonly rpc: EngineRpc;
   private readonly exited: Promise<void>;
   private receivePayload?: (payload: Payload) => void;
   private resolveExited?: () => void;
+  private endReason: unknown;
   private lastAppError: unknown;
 
   /** Aborting `signal` terminates the worker, and every call then rejects with `signal.reason`. */
@@ -43,7 +43,7 @@ export class EngineSession {
   }
 
   get hasEnded(): boolean {
-    return this.lifetime.signal.aborted;
+    return this.rpc.$closed;
   }
 
   /** Runs the body of an app function. The engine call that its failure breaks rejects with the same error. */
@@ -58,10 +58,9 @@ export class EngineSession {
 
   async call<Result>(sendCall: (engine: EngineRpc) => Promise<Result>): Promise<Result> {
     try {
-      // birpc's own `$close` misses a call that it has accepted but not yet sent.
-      return await rejectOnAbort(sendCall(this.rpc), this.lifetime.signal);
+      return await sendCall(this.rpc);
     } catch (error) {
-      if (this.hasEnded) throw this.lifetime.signal.reason;
+      if (this.hasEnded) throw this.endReason;
       throw error instanceof RemoteCallError ? (this.lastAppError ?? error) : error;
     }
   }
@@ -97,7 +96,7 @@ export class EngineSession {
 
   private end(reason: unknown): void {
     if (this.hasEnded) return;
-    this.lifetime.abort(reason);
+    this.endReason = reason;
     this.signal?.removeEventListener('abort', this.handleAbort);
     this.rpc.$close();
     this.worker.terminate();

@@ -31,7 +31,11 @@ export function createSessionRpc<Remote extends object, Local extends object>(
     timeout: -1,
     serialize: serializeMessage,
     deserialize: deserializeMessage,
-    onRequest: (request, sendRequest) => sendRequest(request).catch(throwDeserializedError),
+    onRequest(request, sendRequest) {
+      // `$close` rejects only the calls that birpc has sent, and it sends each one a microtask late.
+      if (this.$closed) throw new Error(`The session closed before method=${request.m} was sent`);
+      return sendRequest(request).catch(throwDeserializedError);
+    },
   });
 }
 
