@@ -1,5 +1,6 @@
 import { getItem } from '../../../dev/volumes/fileTrees';
 import {
+  createJobHarness,
   createTransferRequest,
   runCopyJob,
   runDeleteJob,
