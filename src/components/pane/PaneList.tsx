@@ -19,6 +19,9 @@ import { ItemRow } from './ItemRow';
 import { ItemTile } from './ItemTile';
 import { useScrollPosition } from './useScrollPosition';
 
+/** Rows are mounted this many dp beyond each edge. A pane is half a screen high, so it needs less than a page. */
+const DRAW_DISTANCE = 200;
+
 interface PaneListProps {
   paneId: PaneId;
   items: FileItem[];
@@ -61,6 +64,7 @@ export function PaneList({ paneId, items, isGrid, bottomInset }: PaneListProps):
           {...scrollProps}
           ref={listRef}
           data={items}
+          drawDistance={DRAW_DISTANCE}
           onScrollBeginDrag={handleScrollStart}
           numColumns={isGrid ? gridColumnCount : 1}
           renderItem={renderItem}
