@@ -1,6 +1,8 @@
-import { readDir } from '@dr.pogodin/react-native-fs';
+import { readDir, type ReadDirResItemT } from '@dr.pogodin/react-native-fs';
 import { FileSystem } from 'react-native-file-access';
 
+import { createTimeSlicer } from '@/lib/async/createTimeSlicer';
+import { splitIntoBatches } from '@/lib/async/splitIntoBatches';
 import type { DirectoryLocation, FileItem } from '@/lib/files/FileItem';
 import { getBaseName, joinPath } from '@/lib/files/paths';
 
@@ -11,14 +13,25 @@ export async function listLocalItems(
   directory: DirectoryLocation,
   absolutePath: string,
 ): Promise<FileItem[]> {
-  return (await readDir(absolutePath)).map((entry) => ({
+  const entries = await readDir(absolutePath);
+  const yieldWhenDue = createTimeSlicer();
+  const items: FileItem[] = [];
+  for (const batch of splitIntoBatches(entries)) {
+    items.push(...batch.map((entry) => createListedItem(directory, entry)));
+    await yieldWhenDue();
+  }
+  return items;
+}
+
+function createListedItem(directory: DirectoryLocation, entry: ReadDirResItemT): FileItem {
+  return {
     volumeId: directory.volumeId,
     path: joinPath(directory.path, entry.name),
     name: entry.name,
     isDir: entry.isDirectory(),
     size: entry.isDirectory() ? 0 : entry.size,
     modifiedAt: entry.mtime?.getTime() ?? null,
-  }));
+  };
 }
 
 /** Null when nothing is visible at `nativePath`, which is an absolute path or a document URI. */

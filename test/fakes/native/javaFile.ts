@@ -64,7 +64,7 @@ export function renameFile(sourcePath: string, destinationPath: string) {
     if (error.syscall === 'rename') return false;
     throw error;
   }
-  if (statFile(destinationPath).isDirectory) clearNameIndexes();
+  if (statFile(destinationPath).isDirectory) clearNameIndexes(getHostPath(destinationPath));
   return true;
 }
 

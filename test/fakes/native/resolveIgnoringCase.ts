@@ -4,8 +4,10 @@ import fs from 'node:fs';
 const nameIndexByDirectory = new Map<string, Map<string, string>>();
 const hostPathByDirectory = new Map<string, string>();
 
-export function clearNameIndexes() {
-  nameIndexByDirectory.clear();
+export function clearNameIndexes(hostPathPrefix = '') {
+  for (const directory of nameIndexByDirectory.keys()) {
+    if (directory.startsWith(hostPathPrefix)) nameIndexByDirectory.delete(directory);
+  }
   clearResolvedDirectories();
 }
 
