@@ -2,7 +2,7 @@ import { ExtractionLog } from './ExtractionLog';
 
 const ENTRIES = [{ name: 'link', linkTarget: 'a' }, { name: 'a' }];
 
-/** A number stands for that many bytes of output. */
+/** A number represents that many bytes of output. */
 function replayRun(events: (string | number)[], exitCode: number | null) {
   const log = new ExtractionLog(ENTRIES);
   for (const event of events) {

@@ -37,7 +37,7 @@ export function useTrashActions(): TrashActions {
 
   return {
     busyEntryIds,
-    restoreEntry: (entry) => jobQueue.enqueue({ op: 'restore', entries: [entry] }),
+    restoreEntry: (entry) => jobQueue.enqueueJob({ op: 'restore', entries: [entry] }),
     requestDeleteForever(entry) {
       overlays.openOverlay({
         kind: 'confirmation',

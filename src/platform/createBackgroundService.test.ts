@@ -6,7 +6,7 @@ import {
   fakeService,
   SERVICE_START_DELAY_MS,
 } from '../../test/fakes/native/backgroundActionsModule';
-import { fakeDevice } from '../../test/fakes/native/fakeDevice';
+import { nativeState } from '../../test/fakes/native/nativeState';
 import { fakePermissions } from '../../test/fakes/native/permissionsModule';
 import { createBackgroundService, START_DELAY_MS } from './createBackgroundService';
 
@@ -118,7 +118,7 @@ describe('lifecycle', () => {
     [34, 'running'],
     [35, 'stopped'],
   ])('on API level %i, is %s just before six hours in the background', async (apiLevel, expectedState) => {
-    fakeDevice.apiLevel = apiLevel;
+    nativeState.apiLevel = apiLevel;
     await startService();
     setAppState('background');
 
@@ -174,7 +174,7 @@ describe('notification permission', () => {
   ])(
     'is requested $expectedCount times in $secondCount seconds on API level $apiLevel while $appState',
     async ({ apiLevel, appState, secondCount, expectedCount }) => {
-      fakeDevice.apiLevel = apiLevel;
+      nativeState.apiLevel = apiLevel;
       await startService();
       setAppState(appState);
 

@@ -1,7 +1,7 @@
 import '../../test/fakes/native/setUpNativeModules';
 
 import { expectVolumeError } from '../../test/contract/contractFixtures';
-import { fakeDevice } from '../../test/fakes/native/fakeDevice';
+import { nativeState } from '../../test/fakes/native/nativeState';
 import { createJournalStore } from './createJournalStore';
 
 const store = createJournalStore();
@@ -36,7 +36,7 @@ it('resolves when the file to delete does not exist', async () => {
 });
 
 it('rejects an append with diskFull when the disk is full', async () => {
-  fakeDevice.errnoByOperation.write = 'ENOSPC';
+  nativeState.errnoByOperation.write = 'ENOSPC';
 
   await expectVolumeError(store.appendText('job-1.jsonl', 'a\n'), 'diskFull');
 });

@@ -3,8 +3,8 @@ import '../../test/fakes/native/setUpNativeModules';
 import { writeFileTree } from '../../dev/volumes/fileTrees';
 import { expectVolumeError } from '../../test/contract/contractFixtures';
 import { FileSystemUploadTask } from '../../test/fakes/native/expoTransferTasks';
-import { fakeDevice } from '../../test/fakes/native/fakeDevice';
 import { fakeServer } from '../../test/fakes/native/fakeServer';
+import { nativeState } from '../../test/fakes/native/nativeState';
 import { readTextFile } from '../../test/support/volumes';
 import { httpTransport } from './httpTransport';
 import { CacheProvider } from './volumes/CacheProvider';
@@ -105,7 +105,7 @@ describe('a download', () => {
   });
 
   it('rejects with diskFull when the cache is full', async () => {
-    fakeDevice.errnoByOperation.write = 'ENOSPC';
+    nativeState.errnoByOperation.write = 'ENOSPC';
 
     await expectVolumeError(httpTransport.downloadFile(createRequest()), 'diskFull');
   });

@@ -5,8 +5,8 @@ import fs from 'node:fs';
 import { render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 
-import { getHostPath, INTERNAL_STORAGE_PATH } from '../fakes/native/fakeDevice';
 import { createInternalVolume } from '../fakes/native/localVolumes';
+import { getHostPath, INTERNAL_STORAGE_PATH } from '../fakes/native/nativeState';
 import { PHONE_PORTRAIT, resizeWindow } from './support/renderApp';
 import { copyToOtherPane, pressRows } from './support/userActions';
 

@@ -8,7 +8,7 @@ import type { ArchiveEngineHost, EngineChannel, EngineListener } from '@/lib/arc
 
 import { getEnginePageHtml } from '../../generated/archiveEnginePage';
 import { NODE_BASE64_CODEC } from '../fakes/archives/nodeBase64Codec';
-import { findProgram } from '../servers/support/serverProcess';
+import { findProgram } from '../support/findProgram';
 
 /** Playwright answers every request itself, so none leaves the browser. */
 const ENGINE_URL = 'https://archive-engine.invalid/';

@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findProgram } from '../servers/support/serverProcess';
+import { findProgram } from '../support/findProgram';
 
 export default defineConfig({
   outputDir: '../../test-results',

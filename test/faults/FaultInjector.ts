@@ -64,7 +64,7 @@ export const FAULT_KINDS = {
   cancel: {
     appliesTo: isAnyCall,
     injectFault(call, _, harness) {
-      for (const { id } of harness.queue.getJobs()) harness.queue.cancel(id);
+      for (const { id } of harness.queue.getJobs()) harness.queue.cancelJob(id);
       return call.proceed();
     },
   },

@@ -43,9 +43,9 @@ async function waitUntilJobsEnd(harness: JobHarness) {
 
 function issueRecoveryCommand({ queue }: JobHarness, fault?: Fault) {
   for (const { id, state } of queue.getJobs()) {
-    if (fault?.kind === 'deathThenCancel') queue.cancel(id);
-    else if (state === 'paused') queue.resume(id);
-    else if (fault) queue.retry(id);
+    if (fault?.kind === 'deathThenCancel') queue.cancelJob(id);
+    else if (state === 'paused') queue.resumeJob(id);
+    else if (fault) queue.retryJob(id);
   }
 }
 
@@ -63,8 +63,8 @@ export async function runTrial(scenario: Scenario, fault?: Fault): Promise<Trial
   if (!jobToUndo) harness.queue.clearFinished();
 
   injector.isArmed = true;
-  if (jobToUndo) void harness.queue.undo(jobToUndo.id);
-  else harness.queue.enqueue(request);
+  if (jobToUndo) void harness.queue.undoJob(jobToUndo.id);
+  else harness.queue.enqueueJob(request);
   await waitUntilJobsEnd(harness);
   injector.isArmed = false;
 
@@ -80,7 +80,7 @@ export async function runTrial(scenario: Scenario, fault?: Fault): Promise<Trial
   const [job] = harness.queue.getJobs();
   const isUndoIncomplete = jobToUndo && (job ? job.error : scenario.operation === 'undoCopy');
   const isComplete = !isUndoIncomplete && !fault?.kind.match(/cancel/i);
-  if (job && !jobToUndo) await harness.queue.undo(job.id);
+  if (job && !jobToUndo) await harness.queue.undoJob(job.id);
   const undone = await takeSnapshot(volumes, harness);
 
   const { hasInjected, callSites } = injector;

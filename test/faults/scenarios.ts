@@ -42,7 +42,7 @@ const pathArbitrary = fc
   .map(([names, suffix]) => names.join('/') + suffix);
 
 export function createScenarioArbitrary(operation: OperationName): fc.Arbitrary<Scenario> {
-  const variants = TRASH_OPERATIONS.includes(operation) ? ['phone', 'safCard'] : VOLUME_VARIANTS;
+  const variants = TRASH_OPERATIONS.includes(operation) ? ['localVolume', 'safCard'] : VOLUME_VARIANTS;
   const otherVariants = SINGLE_VOLUME_OPERATIONS.includes(operation) ? [] : variants;
   return fc
     .record({

@@ -42,7 +42,7 @@ describe('acceptance 11: Offline transfer', () => {
     });
     const harness = createJobHarness([source, destination]);
     harness.setOnline(false);
-    const jobId = harness.queue.enqueue(await createTransferRequest({ source, destination }));
+    const jobId = harness.queue.enqueueJob(await createTransferRequest({ source, destination }));
 
     function restoreNetwork() {
       isOnline = true;

@@ -4,8 +4,9 @@ import https from 'node:https';
 
 import { WRONG_SECRET } from '../../dev/testLogins';
 import { expectVolumeError } from '../contract/contractFixtures';
+import { findProgram } from '../support/findProgram';
 import { SERVER_KINDS } from './support/serverKinds';
-import { findFreeAddress, findProgram, listenOnLoopback, LOOPBACK_HOST } from './support/serverProcess';
+import { findFreeAddress, listenOnLoopback, LOOPBACK_HOST } from './support/serverProcess';
 import { connectToServer, setUpServer } from './support/serverVolumes';
 import { startApache } from './support/startApache';
 import { startMinio } from './support/startMinio';

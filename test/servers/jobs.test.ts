@@ -92,7 +92,7 @@ describe.each(SERVER_KINDS)('$name', ({ startServer }) => {
     const destination = await createServerVolume(server, { '/kept.txt': 'kept' });
     const { harness, job } = await runCopyJob({ source: await createMemoryVolume(MIXED_FILES), destination });
 
-    await harness.queue.undo(job.id);
+    await harness.queue.undoJob(job.id);
 
     await expectFiles(destination, { '/kept.txt': 'kept' });
   });

@@ -39,11 +39,11 @@ export class JobHarness {
   }
 
   runJob(request: JobRequest, secrets?: JobSecrets) {
-    return this.queue.waitUntilFinished(this.queue.enqueue(request, secrets));
+    return this.queue.waitUntilFinished(this.queue.enqueueJob(request, secrets));
   }
 
   retryJob(jobId: string, secrets?: JobSecrets) {
-    return this.queue.waitUntilFinished(this.queue.retry(jobId, secrets));
+    return this.queue.waitUntilFinished(this.queue.retryJob(jobId, secrets));
   }
 
   getJob(jobId: string) {
@@ -130,7 +130,7 @@ export async function createTransferRequest(options: TransferOptions): Promise<T
 /** Starts a copy, or a move with `op: 'move'`, in a new harness. */
 export async function startTransferJob(options: TransferOptions) {
   const harness = createJobHarness([options.source, options.destination]);
-  return { harness, jobId: harness.queue.enqueue(await createTransferRequest(options)) };
+  return { harness, jobId: harness.queue.enqueueJob(await createTransferRequest(options)) };
 }
 
 export async function runCopyJob(options: TransferOptions) {

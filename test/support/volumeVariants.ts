@@ -40,7 +40,7 @@ class ShareLikeProvider extends MemoryProvider {
 }
 
 const PROVIDER_FACTORIES = {
-  phone: (volumeId) => new MemoryProvider(volumeId),
+  localVolume: (volumeId) => new MemoryProvider(volumeId),
   safCard: (volumeId) => new SafLikeProvider(volumeId),
   share: (volumeId) => new ShareLikeProvider(volumeId),
   bucket: (volumeId) => new FakeCloudProvider(volumeId, { isVersioned: false, pageSize: 2 }),

@@ -26,7 +26,7 @@ export function ComparisonCopySheet({
   function startCopy(conflictPolicy: ConflictPolicy): void {
     const requests = createCopyRequests(comparison, { entries, sourceSide, conflictPolicy });
     overlays.confirmOverlay(() => {
-      for (const request of requests) jobQueue.enqueue(request);
+      for (const request of requests) jobQueue.enqueueJob(request);
       onStarted();
     });
   }

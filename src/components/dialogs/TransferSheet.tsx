@@ -41,7 +41,7 @@ export function TransferSheet({
 
   function startTransfer(op: TransferRequest['op']): void {
     const sources = getAffectedItems(selection, op === 'move' && movesAllVersions);
-    jobQueue.enqueue({
+    jobQueue.enqueueJob({
       op,
       sources,
       destination,

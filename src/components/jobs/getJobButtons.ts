@@ -32,9 +32,9 @@ function getActiveJobButtons(
   { jobQueue }: AppServices,
   { id, isUndoing, pauseReason }: TransferJob,
 ): JobButtons {
-  const cancelButton = { label: 'Cancel', onPress: () => jobQueue.cancel(id) };
-  const pauseButton = { label: 'Pause', onPress: () => jobQueue.pause(id) };
-  const resumeButton = { label: 'Resume', onPress: () => jobQueue.resume(id) };
+  const cancelButton = { label: 'Cancel', onPress: () => jobQueue.cancelJob(id) };
+  const pauseButton = { label: 'Pause', onPress: () => jobQueue.pauseJob(id) };
+  const resumeButton = { label: 'Resume', onPress: () => jobQueue.resumeJob(id) };
 
   if (isUndoing || pauseReason === 'offline')
     return { allButtons: [cancelButton], primaryButton: cancelButton };

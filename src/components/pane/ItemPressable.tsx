@@ -46,7 +46,7 @@ interface ItemPressableProps extends PaneItemProps {
   children: ReactNode;
 }
 
-/** The behaviour and the state colours that a list row and a grid tile share. */
+/** The behavior and the state colors that a list row and a grid tile share. */
 export function ItemPressable({
   paneId,
   item,

@@ -12,7 +12,7 @@ export interface EngineChannel {
   close(): void;
 }
 
-/** Native on the phone, where a JavaScript codec would limit throughput. */
+/** Native on Android, where a JavaScript codec would limit throughput. */
 export interface Base64Codec {
   encodeBase64(bytes: Uint8Array): string;
   decodeBase64(text: string): Uint8Array;

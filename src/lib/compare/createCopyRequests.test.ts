@@ -3,14 +3,14 @@ import { createBucket } from '../../../test/support/createBucket';
 import { createMemoryVolume } from '../../../test/support/volumes';
 import { createCopyRequests } from './createCopyRequests';
 
-/** Compares the phone (A) with a bucket (B) and selects every entry. */
+/** Compares the local volume (A) with a bucket (B) and selects every entry. */
 async function createRequests(
-  phoneTree,
+  localTree,
   bucketTree,
   { sourceSide = 'A', conflictPolicy = 'overwrite', ...paths } = {},
 ) {
   const comparison = await compareVolumes(
-    await createMemoryVolume(phoneTree),
+    await createMemoryVolume(localTree),
     createBucket(bucketTree),
     paths,
   );
@@ -20,10 +20,10 @@ async function createRequests(
 
 describe('createCopyRequests', () => {
   it('copies missing items at any depth in one request relative to the roots', async () => {
-    const phoneTree = { '/Camera/a': '1', '/Camera/d/b': '2' };
+    const localTree = { '/Camera/a': '1', '/Camera/d/b': '2' };
 
     const requests = await createRequests(
-      phoneTree,
+      localTree,
       { '/Photos/d/c': '3' },
       { pathA: '/Camera', pathB: '/Photos' },
     );

@@ -12,7 +12,7 @@ import { createMemoryVolume } from '../../../test/support/volumes';
 describe.each([
   ['a share', (tree) => createMemoryVolume(tree, { isCaseSensitive: true, hasFatRestrictions: false })],
   ['a bucket', (tree) => createBucket(tree, { pageSize: 2 })],
-])('comparing the phone (A) with %s (B)', (_name, createRemoteVolume) => {
+])('comparing the local volume (A) with %s (B)', (_name, createRemoteVolume) => {
   async function compareTrees(treeA, treeB, options?) {
     return compareVolumes(await createMemoryVolume(treeA), await createRemoteVolume(treeB), options);
   }
@@ -119,10 +119,10 @@ describe.each([
 
 describe('runComparison', () => {
   it('ignores dates', async () => {
-    const phone = await createMemoryVolume({ '/a': '1' });
-    await phone.setModifiedAt('/a', Date.UTC(2020, 0, 1));
+    const localVolume = await createMemoryVolume({ '/a': '1' });
+    await localVolume.setModifiedAt('/a', Date.UTC(2020, 0, 1));
 
-    expect(getPathsByStatus(await compareVolumes(phone, createBucket({ '/a': '1' })))).toEqual({
+    expect(getPathsByStatus(await compareVolumes(localVolume, createBucket({ '/a': '1' })))).toEqual({
       same: ['a'],
     });
   });
@@ -153,18 +153,18 @@ describe('runComparison', () => {
   });
 
   it('leaves a root that lies inside the other out of the outer tree', async () => {
-    const phone = await createMemoryVolume({ '/a': '1', '/Backups/b': '2', '/Backups/2026/a': '1' });
+    const localVolume = await createMemoryVolume({ '/a': '1', '/Backups/b': '2', '/Backups/2026/a': '1' });
 
-    const comparison = await compareVolumes(phone, phone, { pathB: '/Backups/2026' });
+    const comparison = await compareVolumes(localVolume, localVolume, { pathB: '/Backups/2026' });
 
     expect(getPathsByStatus(comparison)).toEqual({ same: ['a'], onlyInA: ['Backups/b'] });
   });
 
   it('reads no content when both volumes hash natively', async () => {
-    const phone = await createMemoryVolume({ '/x/a': '1', '/y/a': '1' });
-    const readSpy = jest.spyOn(phone, 'read');
+    const localVolume = await createMemoryVolume({ '/x/a': '1', '/y/a': '1' });
+    const readSpy = jest.spyOn(localVolume, 'read');
 
-    await compareVolumes(phone, phone, { pathA: '/x', pathB: '/y', basis: 'contents' });
+    await compareVolumes(localVolume, localVolume, { pathA: '/x', pathB: '/y', basis: 'contents' });
 
     expect(readSpy).not.toHaveBeenCalled();
   });
@@ -181,29 +181,29 @@ describe('runComparison with a side that cannot be read', () => {
   afterEach(() => jest.useRealTimers());
 
   it('names an unreadable directory and reports none of its counterpart’s files as missing', async () => {
-    const [phone, card] = await createVolumes();
+    const [localVolume, card] = await createVolumes();
     failListing(card, '/d', 'accessDenied');
 
-    const comparison = await compareVolumes(phone, card);
+    const comparison = await compareVolumes(localVolume, card);
 
     expect(getPathsByStatus(comparison)).toEqual({ onlyInA: ['new'], unreadable: ['d'] });
     expect(comparison.entries.unreadable[0].failure).toEqual({ side: 'B', error: 'accessDenied' });
   });
 
   it('names a file whose contents are unreadable', async () => {
-    const [phone, card] = await createVolumes();
+    const [localVolume, card] = await createVolumes();
     jest.spyOn(card, 'computeSha256').mockRejectedValue(new VolumeError('io', 'Injected failure'));
 
-    const { entries } = await compareVolumes(phone, card, { basis: 'contents' });
+    const { entries } = await compareVolumes(localVolume, card, { basis: 'contents' });
 
     expect(entries.unreadable).toMatchObject([{ relativePath: 'd/a', failure: { side: 'B', error: 'io' } }]);
   });
 
   it('stops with the entries found so far when a volume goes offline', async () => {
-    const [phone, share] = await createVolumes();
+    const [localVolume, share] = await createVolumes();
     failListing(share, '/d', 'offline');
 
-    const comparison = await compareVolumes(phone, share);
+    const comparison = await compareVolumes(localVolume, share);
 
     expect(comparison).toMatchObject({ state: 'stopped', error: 'offline' });
     expect(getPathsByStatus(comparison)).toEqual({ onlyInA: ['new'] });
@@ -211,21 +211,21 @@ describe('runComparison with a side that cannot be read', () => {
 
   it('streams only the entries that are certain while a listing is pending', async () => {
     jest.useFakeTimers();
-    const [phone, share] = await createVolumes();
+    const [localVolume, share] = await createVolumes();
     blockListing(share, '/d');
     const onSnapshot = jest.fn();
 
-    void compareVolumes(phone, share, { onSnapshot });
+    void compareVolumes(localVolume, share, { onSnapshot });
     await jest.advanceTimersByTimeAsync(SNAPSHOT_INTERVAL_MS);
 
     expect(getPathsByStatus(onSnapshot.mock.lastCall[0])).toEqual({ onlyInA: ['new'] });
   });
 
   it('stops on abort while a listing is pending', async () => {
-    const [phone, share] = await createVolumes();
+    const [localVolume, share] = await createVolumes();
     blockListing(share, '/');
     const controller = new AbortController();
-    const comparison = compareVolumes(phone, share, { signal: controller.signal });
+    const comparison = compareVolumes(localVolume, share, { signal: controller.signal });
 
     controller.abort();
 
@@ -233,9 +233,9 @@ describe('runComparison with a side that cannot be read', () => {
   });
 
   it('finishes without the listing of a directory that has no counterpart', async () => {
-    const phone = await createMemoryVolume({ '/d/a': '1' });
-    blockListing(phone, '/d');
+    const localVolume = await createMemoryVolume({ '/d/a': '1' });
+    blockListing(localVolume, '/d');
 
-    expect(await compareVolumes(phone, await createMemoryVolume())).toMatchObject({ state: 'done' });
+    expect(await compareVolumes(localVolume, await createMemoryVolume())).toMatchObject({ state: 'done' });
   });
 });

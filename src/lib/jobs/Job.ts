@@ -90,7 +90,7 @@ export class Job {
     const progress = new JobProgress();
     this.control = control;
     this.updateSnapshot({ isUndoing: true });
-    control.resume();
+    control.resumeJob();
 
     const jobParts = { control, journal, progress, reservations: new PathReservations(), secrets: {} };
     const operation = inverseRequest ? runRequest : undoCopy;

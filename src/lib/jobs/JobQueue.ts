@@ -10,18 +10,18 @@ export interface JobQueue {
   /** Reads the journals at startup: repairs interrupted overwrites and lists their jobs as paused. */
   recoverInterruptedJobs(): Promise<void>;
   /** Returns the job's id. Throws `destinationInsideSource` for a directory sent into itself. */
-  enqueue(request: JobRequest, secrets?: JobSecrets): string;
+  enqueueJob(request: JobRequest, secrets?: JobSecrets): string;
   /** Resolves when the job is done, failed or cancelled. */
   waitUntilFinished(jobId: string): Promise<TransferJob>;
-  pause(jobId: string): void;
-  resume(jobId: string): void;
-  cancel(jobId: string): void;
+  pauseJob(jobId: string): void;
+  resumeJob(jobId: string): void;
+  cancelJob(jobId: string): void;
   /** Runs the failed items again in a job that replaces the failed one, and returns that job's id. */
-  retry(jobId: string, secrets?: JobSecrets): string;
+  retryJob(jobId: string, secrets?: JobSecrets): string;
   /**
    * Reverts a copy, a move to the trash or a rename while its undo window is open. Never rejects: what it kept
    * or could not revert is added to the job's `outcomes`, and a failure sets its `error`.
    */
-  undo(jobId: string): Promise<void>;
+  undoJob(jobId: string): Promise<void>;
   clearFinished(): void;
 }

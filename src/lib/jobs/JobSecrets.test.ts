@@ -12,7 +12,7 @@ const PASSWORD = 'correct horse';
 
 async function interruptEncryptedExtract() {
   const archive = await createZip([{ name: 'a', content: 'secret', zipOptions: { password: PASSWORD } }]);
-  const volume = await createVolume('phone', { '/a.zip': archive });
+  const volume = await createVolume('localVolume', { '/a.zip': archive });
   const { volume: blockedVolume, reached } = blockCall(volume, 'write');
   const archives = createArchiveService({ host: createInProcessEngineHost(), languageTag: 'en' });
   const harness = createJobHarness([blockedVolume], { archives });
@@ -23,7 +23,7 @@ async function interruptEncryptedExtract() {
     destination,
     directoryName: 'out',
   };
-  const jobId = harness.queue.enqueue(request, { password: PASSWORD });
+  const jobId = harness.queue.enqueueJob(request, { password: PASSWORD });
   await reached;
   await harness.restart();
   return { harness, jobId, volume };
@@ -39,14 +39,14 @@ describe('the password of an extract that process death interrupted', () => {
   it('is asked for on Resume', async () => {
     const { harness, jobId } = await interruptEncryptedExtract();
 
-    harness.queue.resume(jobId);
+    harness.queue.resumeJob(jobId);
 
     expect((await harness.queue.waitUntilFinished(jobId)).error).toBe('passwordRequired');
   });
 
   it('lets Try again finish in the same directory', async () => {
     const { harness, jobId, volume } = await interruptEncryptedExtract();
-    harness.queue.resume(jobId);
+    harness.queue.resumeJob(jobId);
     await harness.queue.waitUntilFinished(jobId);
 
     await harness.retryJob(jobId, { password: PASSWORD });

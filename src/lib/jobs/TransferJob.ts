@@ -32,7 +32,7 @@ export interface TransferJob {
   pauseReason: PauseReason | null;
   /** True while the totals are still being counted. */
   isScanning: boolean;
-  /** True from `undo` until the state becomes `undone`. */
+  /** True from `undoJob` until the state becomes `undone`. */
   isUndoing: boolean;
   bytesTotal: number;
   bytesDone: number;

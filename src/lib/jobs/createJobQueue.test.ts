@@ -11,14 +11,14 @@ import { readTextTree } from '../../../test/support/volumes';
 import { createVolume } from '../../../test/support/volumeVariants';
 
 /** Starts a transfer of `/a` that stays in its write until `release` is called. */
-async function startBlockedTransfer(variant = 'phone', options = {}) {
-  const source = await createVolume('phone', { '/a': 'first', '/other/a': 'second', '/b': 'b' });
+async function startBlockedTransfer(variant = 'localVolume', options = {}) {
+  const source = await createVolume('localVolume', { '/a': 'first', '/other/a': 'second', '/b': 'b' });
   const { volume: destination, reached, release } = blockCall(await createVolume(variant), 'write');
   const { harness, jobId } = await startTransferJob({ source, destination, paths: ['/a'], ...options });
   await reached;
 
   async function enqueueTransfer(otherOptions) {
-    return harness.queue.enqueue(
+    return harness.queue.enqueueJob(
       await createTransferRequest({ source, destination, ...options, ...otherOptions }),
     );
   }
@@ -40,17 +40,17 @@ describe('scheduling', () => {
     const { queue, jobId, enqueueTransfer } = await startBlockedTransfer();
     const secondJobId = await enqueueTransfer({ paths: ['/b'] });
 
-    queue.pause(jobId);
+    queue.pauseJob(jobId);
 
     expect((await queue.waitUntilFinished(secondJobId)).state).toBe('done');
   });
 
   it('runs a copy beside an extraction whose engine does not respond', async () => {
-    const volume = await createVolume('phone', { '/a.zip': 'a' });
+    const volume = await createVolume('localVolume', { '/a.zip': 'a' });
     const harness = createJobHarness([volume], { archives: { openArchive: () => new Promise(() => {}) } });
     const [archive] = await volume.list('/');
     const destination = { volumeId: volume.volumeId, path: '/' };
-    harness.queue.enqueue({ op: 'extract', archive, destination, directoryName: 'a' });
+    harness.queue.enqueueJob({ op: 'extract', archive, destination, directoryName: 'a' });
 
     const copyJob = await harness.runJob({
       op: 'copy',
@@ -91,16 +91,16 @@ describe('scheduling', () => {
   });
 });
 
-describe.each(['phone', 'share', 'bucket'])('two jobs that write one name to a %s', (variant) => {
+describe.each(['localVolume', 'share', 'bucket'])('two jobs that write one name to a %s', (variant) => {
   it.each(['keepBoth', 'overwrite'])('lose neither result under %s', async (conflictPolicy) => {
     const { queue, jobId, destination, release, enqueueTransfer } = await startBlockedTransfer(variant, {
       op: 'move',
       conflictPolicy,
     });
-    queue.pause(jobId);
+    queue.pauseJob(jobId);
     await queue.waitUntilFinished(await enqueueTransfer({ paths: ['/other/a'] }));
 
-    queue.resume(jobId);
+    queue.resumeJob(jobId);
     release();
     await queue.waitUntilFinished(jobId);
 
@@ -113,7 +113,7 @@ describe.each([
   ['move to the trash', (item) => ({ op: 'delete', sources: [item], isPermanent: false })],
 ])('a %s of a directory that another job writes into', (_, createRequest) => {
   async function runDuringWrite() {
-    const transfer = await startBlockedTransfer('phone', { paths: ['/other'] });
+    const transfer = await startBlockedTransfer('localVolume', { paths: ['/other'] });
     const job = await transfer.harness.runJob(createRequest(await getItem(transfer.destination, '/other')));
     return { ...transfer, job };
   }
@@ -131,13 +131,13 @@ describe.each([
   });
 });
 
-describe('cancel', () => {
+describe('cancelJob', () => {
   it('keeps the source of a running move and leaves nothing at the destination', async () => {
-    const { queue, jobId, source, destination, release } = await startBlockedTransfer('phone', {
+    const { queue, jobId, source, destination, release } = await startBlockedTransfer('localVolume', {
       op: 'move',
     });
 
-    queue.cancel(jobId);
+    queue.cancelJob(jobId);
     release();
 
     expect((await queue.waitUntilFinished(jobId)).state).toBe('cancelled');
@@ -148,16 +148,16 @@ describe('cancel', () => {
     const { queue, enqueueTransfer } = await startBlockedTransfer();
     const queuedJobId = await enqueueTransfer({ paths: ['/b'] });
 
-    queue.cancel(queuedJobId);
+    queue.cancelJob(queuedJobId);
 
     expect((await queue.waitUntilFinished(queuedJobId)).state).toBe('cancelled');
   });
 });
 
-describe('retry', () => {
+describe('retryJob', () => {
   async function runPartlyFailedCopy() {
-    const source = await createVolume('phone', { '/x/a': 'a', '/x/b': 'b' });
-    const { volume, getCalls } = recordCalls(await createVolume('phone', { '/x': null }));
+    const source = await createVolume('localVolume', { '/x/a': 'a', '/x/b': 'b' });
+    const { volume, getCalls } = recordCalls(await createVolume('localVolume', { '/x': null }));
     return {
       volume,
       getCalls,
@@ -181,12 +181,12 @@ describe('retry', () => {
         harness.journalFiles.set(name, text);
         resolve(harness.killProcess());
       });
-      harness.queue.retry(job.id);
+      harness.queue.retryJob(job.id);
     });
     await harness.restart();
 
     for (const { id } of harness.queue.getJobs()) {
-      harness.queue.resume(id);
+      harness.queue.resumeJob(id);
       await harness.queue.waitUntilFinished(id);
     }
 
@@ -204,7 +204,7 @@ describe('retry', () => {
 
 describe('the list of jobs', () => {
   it('keeps the snapshot of a job while only another one changes', async () => {
-    const source = await createVolume('phone', { '/a': 'a' });
+    const source = await createVolume('localVolume', { '/a': 'a' });
     const { harness, job } = await runCopyJob({ source, destination: source });
 
     await runDeleteJob(source, ['/a'], { harness });
@@ -212,14 +212,17 @@ describe('the list of jobs', () => {
     expect(harness.getJob(job.id)).toBe(job);
   });
 
-  it.each(['pause', 'resume', 'cancel', 'retry'])('ignores %s for a job that is done', async (command) => {
-    const source = await createVolume('phone', { '/a': 'a' });
-    const { harness, job } = await runCopyJob({ source, destination: source });
+  it.each(['pauseJob', 'resumeJob', 'cancelJob', 'retryJob'])(
+    'ignores %s for a job that is done',
+    async (command) => {
+      const source = await createVolume('localVolume', { '/a': 'a' });
+      const { harness, job } = await runCopyJob({ source, destination: source });
 
-    harness.queue[command](job.id);
+      harness.queue[command](job.id);
 
-    expect(harness.queue.getJobs()).toEqual([job]);
-  });
+      expect(harness.queue.getJobs()).toEqual([job]);
+    },
+  );
 
   it('keeps only the active jobs after clearFinished', async () => {
     const { harness, queue, jobId, source } = await startBlockedTransfer();

@@ -45,7 +45,7 @@ export function createJobQueue(dependencies: JobDependencies): JobQueue {
   }
 
   function startJob(job: Job): string {
-    job.control.resume();
+    job.control.resumeJob();
     publishSnapshots();
     return job.snapshot.id;
   }
@@ -55,7 +55,7 @@ export function createJobQueue(dependencies: JobDependencies): JobQueue {
     const journals = await loadJournals(journalStore, isInUse);
     const cleanups = journals.map((journal) => cleanupQueue.cleanUp(journal));
     for (const journal of journals) {
-      if (!journal.header.hasEnded) addJob(journal).control.pause('interrupted');
+      if (!journal.header.hasEnded) addJob(journal).control.pauseJob('interrupted');
     }
     await waitWithTimeout(Promise.all(cleanups), CLEANUP_TIMEOUT_MS);
   }
@@ -78,7 +78,7 @@ export function createJobQueue(dependencies: JobDependencies): JobQueue {
     subscribe: (listener) => changes.subscribe(listener),
     recoverInterruptedJobs: () => (recovery ??= recoverJobs()),
 
-    enqueue(request, secrets) {
+    enqueueJob(request, secrets) {
       assertValidRequest(request, getProvider);
       // Android sends no event when a card is reinserted.
       cleanupQueue.retryAll();
@@ -93,22 +93,22 @@ export function createJobQueue(dependencies: JobDependencies): JobQueue {
       return job.snapshot;
     },
 
-    pause(jobId) {
+    pauseJob(jobId) {
       const job = jobsById.get(jobId);
-      if (job && !job.isFinished) job.control.pause('user');
+      if (job && !job.isFinished) job.control.pauseJob('user');
     },
 
-    resume(jobId) {
+    resumeJob(jobId) {
       const job = jobsById.get(jobId);
-      if (job?.snapshot.pauseReason) job.control.resume();
+      if (job?.snapshot.pauseReason) job.control.resumeJob();
     },
 
-    cancel(jobId) {
+    cancelJob(jobId) {
       const job = jobsById.get(jobId);
-      if (job?.isActive) job.control.cancel();
+      if (job?.isActive) job.control.cancelJob();
     },
 
-    retry(jobId, secrets) {
+    retryJob(jobId, secrets) {
       const failedJob = jobsById.get(jobId);
       if (failedJob?.snapshot.state !== 'failed') return jobId;
       jobsById.delete(jobId);
@@ -117,7 +117,7 @@ export function createJobQueue(dependencies: JobDependencies): JobQueue {
       return startJob(addJob(journal, secrets, () => transferJournal(failedJob.journal, journal)));
     },
 
-    async undo(jobId) {
+    async undoJob(jobId) {
       const job = jobsById.get(jobId);
       if (job && getRemainingUndoMs(job.snapshot, Date.now()) > 0) await job.undo();
     },

@@ -6,7 +6,7 @@ import { readTextTree } from '../../../test/support/volumes';
 import { createVolume } from '../../../test/support/volumeVariants';
 
 async function trashItems(paths = ['/a']) {
-  const volume = await createVolume('phone', { '/a': 'a', '/x/b': 'bb', '/x/y/c': 'ccc' });
+  const volume = await createVolume('localVolume', { '/a': 'a', '/x/b': 'bb', '/x/y/c': 'ccc' });
   const { harness } = await runDeleteJob(volume, paths);
   return { volume, harness, entries: harness.trash.getEntries() };
 }
@@ -45,7 +45,7 @@ describe('synchronizeIndex', () => {
   it('ignores a record whose original path leaves the volume', async () => {
     const entry = { id: 'x1', volumeId: 'card', originalPath: '/../a', deletedAt: 0, size: 1, isDir: false };
     const record = JSON.stringify({ app: 'bifold', version: 1, entry });
-    const volume = await createVolume('phone', { '/.trash/x1.json': record, '/.trash/x1/a': 'a' });
+    const volume = await createVolume('localVolume', { '/.trash/x1.json': record, '/.trash/x1/a': 'a' });
     const { trash } = createJobHarness([volume]);
 
     await trash.synchronizeIndex(volume.volumeId);
@@ -54,7 +54,10 @@ describe('synchronizeIndex', () => {
   });
 
   it('keeps the container of an item that is about to be moved in', async () => {
-    const { volume, reached, release } = blockCall(await createVolume('phone', { '/a': 'a' }), 'rename');
+    const { volume, reached, release } = blockCall(
+      await createVolume('localVolume', { '/a': 'a' }),
+      'rename',
+    );
     const harness = createJobHarness([volume]);
     const deletion = runDeleteJob(volume, ['/a'], { harness });
     await reached;
@@ -82,7 +85,7 @@ describe('purgeExpired', () => {
     const { volume, harness, entries } = await trashItems();
     const blockedCall = blockCall(volume, 'rename');
     harness.volumes = [blockedCall.volume];
-    harness.queue.enqueue({ op: 'restore', entries });
+    harness.queue.enqueueJob({ op: 'restore', entries });
     await blockedCall.reached;
     advanceDays(31);
     await harness.restart();

@@ -6,9 +6,9 @@ import { collectBytes } from '@/lib/volumes/chunks';
 
 import { getItem } from '../../../dev/volumes/fileTrees';
 import { createTextContent, expectVolumeError } from '../../../test/contract/contractFixtures';
-import { CARD_PATH, fakeDevice, getHostPath, removeCard } from '../../../test/fakes/native/fakeDevice';
 import { fileAccessModule } from '../../../test/fakes/native/fileAccessModule';
 import { createPathCardVolume, createSafCardVolume } from '../../../test/fakes/native/localVolumes';
+import { CARD_PATH, nativeState, getHostPath, removeCard } from '../../../test/fakes/native/nativeState';
 import { readTextTree } from '../../../test/support/volumes';
 import { CHUNK_BYTE_COUNT } from './readFileChunks';
 
@@ -32,7 +32,7 @@ it.each(CALLS)('%s rejects with grantRevoked after the SAF grant is revoked', as
   const provider = await createSafCardVolume({ '/a.txt': 'a' });
   const item = await getItem(provider, '/a.txt');
 
-  fakeDevice.grantedTreeIds.clear();
+  nativeState.grantedTreeIds.clear();
 
   await expectVolumeError(startCall(provider, item), 'grantRevoked');
 });
@@ -81,7 +81,7 @@ describe.each([
 
     await chunks.return();
 
-    expect(fakeDevice.openHandleCount).toBe(0);
+    expect(nativeState.openHandleCount).toBe(0);
   });
 
   it.each([
@@ -92,11 +92,11 @@ describe.each([
     ['EIO', 'io'],
   ])('translates %s to %s and closes the handle', async (errno, expectedCode) => {
     const provider = await createVolume();
-    fakeDevice.errnoByOperation.write = errno;
+    nativeState.errnoByOperation.write = errno;
 
     await expectVolumeError(provider.write('/a.txt', createTextContent('a')), expectedCode);
 
-    expect(fakeDevice.openHandleCount).toBe(0);
+    expect(nativeState.openHandleCount).toBe(0);
   });
 
   it('refuses to write over a file whose name differs only in case', async () => {
@@ -156,14 +156,14 @@ describe.each([
 
   it('rejects with accessDenied instead of listing an unreadable directory as empty', async () => {
     const provider = await createVolume({ '/Android/data/a.txt': 'a' });
-    fakeDevice.deniedDirectoryPaths.add(`${CARD_PATH}/Android/data`);
+    nativeState.deniedDirectoryPaths.add(`${CARD_PATH}/Android/data`);
 
     await expectVolumeError(provider.list('/Android/data'), 'accessDenied');
   });
 
   it('rejects with accessDenied when Android refuses a delete', async () => {
     const provider = await createVolume({ '/Android/data/a.txt': 'a' });
-    fakeDevice.deniedDirectoryPaths.add(`${CARD_PATH}/Android/data`);
+    nativeState.deniedDirectoryPaths.add(`${CARD_PATH}/Android/data`);
 
     await expectVolumeError(
       provider.deleteRecursively(await getItem(provider, '/Android/data')),
@@ -188,6 +188,6 @@ describe.each([
 
     await provider.scanMedia(['/DCIM/a b.jpg']);
 
-    expect(fakeDevice.scannedPaths).toEqual([`${CARD_PATH}/DCIM/a b.jpg`]);
+    expect(nativeState.scannedPaths).toEqual([`${CARD_PATH}/DCIM/a b.jpg`]);
   });
 });

@@ -1,8 +1,9 @@
 import '../../../test/fakes/native/setUpNativeModules';
 
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import fs from 'node:fs';
 import path from 'node:path';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createJobQueue } from '@/lib/jobs/createJobQueue';
 import { createTrash } from '@/lib/trash/createTrash';
@@ -10,16 +11,16 @@ import { createTrash } from '@/lib/trash/createTrash';
 import { getItem } from '../../../dev/volumes/fileTrees';
 import { computeDigest, createRandomBytes } from '../../../test/contract/contractFixtures';
 import {
-  CARD_PATH,
-  fakeDevice,
-  getHostPath,
-  INTERNAL_STORAGE_PATH,
-} from '../../../test/fakes/native/fakeDevice';
-import {
   createInternalVolume,
   createPathCardVolume,
   createSafCardVolume,
 } from '../../../test/fakes/native/localVolumes';
+import {
+  CARD_PATH,
+  nativeState,
+  getHostPath,
+  INTERNAL_STORAGE_PATH,
+} from '../../../test/fakes/native/nativeState';
 import { readTextTree } from '../../../test/support/volumes';
 import { createJournalStore } from '../createJournalStore';
 import { createNetworkMonitor } from '../createNetworkMonitor';
@@ -58,7 +59,7 @@ describe.each([
 ])('jobs on real files, with a card %s', (_description, createCardVolume) => {
   let internal, card, trash, queue;
 
-  const runJob = (request) => queue.waitUntilFinished(queue.enqueue(request));
+  const runJob = (request) => queue.waitUntilFinished(queue.enqueueJob(request));
 
   async function transferTree(op, source, destination, conflictPolicy = 'keepBoth') {
     const sources = [await getItem(source, '/Tree')];
@@ -129,7 +130,7 @@ describe.each([
     writeHostTree(INTERNAL_STORAGE_PATH);
     const job = await transferTree('copy', internal, card);
 
-    await queue.undo(job.id);
+    await queue.undoJob(job.id);
 
     expect(queue.getJobs()).toMatchObject([{ state: 'undone' }]);
     expect(readHostDigests(CARD_PATH)).toEqual({});
@@ -139,8 +140,8 @@ describe.each([
     await createInternalVolume({ '/Tree': 'content' });
     const write = card.write.bind(card);
     jest.spyOn(card, 'write').mockImplementation((...parameters) => {
-      fakeDevice.errnoByOperation.write = 'ENOSPC';
-      return write(...parameters).finally(() => delete fakeDevice.errnoByOperation.write);
+      nativeState.errnoByOperation.write = 'ENOSPC';
+      return write(...parameters).finally(() => delete nativeState.errnoByOperation.write);
     });
 
     const job = await transferTree('move', internal, card);

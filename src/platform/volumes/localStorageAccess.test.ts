@@ -7,11 +7,11 @@ import { grantTree } from '../../../test/fakes/native/documentFile';
 import {
   CARD_PATH,
   CARD_UUID,
-  fakeDevice,
+  nativeState,
   getHostPath,
   insertCard,
   removeCard,
-} from '../../../test/fakes/native/fakeDevice';
+} from '../../../test/fakes/native/nativeState';
 import { readTextTree } from '../../../test/support/volumes';
 import { localStorageAccess } from './localStorageAccess';
 
@@ -47,7 +47,7 @@ describe('discovery', () => {
   });
 
   it.each([
-    ['another volume is unmounted', () => (fakeDevice.hasUnmountedVolume = true)],
+    ['another volume is unmounted', () => (nativeState.hasUnmountedVolume = true)],
     ['the mount table is unreadable', () => fs.rmSync(getHostPath('/proc/self/mounts'))],
   ])('finds the card while %s', async (_description, breakSource) => {
     breakSource();
@@ -62,7 +62,7 @@ describe('discovery', () => {
 
 describe('a card that is not writable by path', () => {
   beforeEach(() => {
-    fakeDevice.apiLevel = 29;
+    nativeState.apiLevel = 29;
     fs.writeFileSync(getHostPath(`${CARD_PATH}/a.txt`), 'a');
   });
 
@@ -90,7 +90,7 @@ describe('a card that is not writable by path', () => {
   });
 
   it('has the status granted once the user has picked its root', async () => {
-    fakeDevice.pickedTreeId = `${CARD_UUID}:`;
+    nativeState.pickedTreeId = `${CARD_UUID}:`;
 
     const { treeUri } = await localStorageAccess.pickSdCardTree(CARD_UUID);
 
@@ -100,7 +100,7 @@ describe('a card that is not writable by path', () => {
   it.each([`${CARD_UUID}:DCIM`, 'primary:', 'FFFF-0001:', 'downloads'])(
     'reports the tree %s as the wrong directory',
     async (treeId) => {
-      fakeDevice.pickedTreeId = treeId;
+      nativeState.pickedTreeId = treeId;
 
       expect(await localStorageAccess.pickSdCardTree(CARD_UUID)).toEqual({ outcome: 'wrongDirectory' });
     },
@@ -109,7 +109,7 @@ describe('a card that is not writable by path', () => {
   it('has the status revoked when the saved tree has lost its grant', async () => {
     const treeUri = grantTree();
 
-    fakeDevice.grantedTreeIds.clear();
+    nativeState.grantedTreeIds.clear();
 
     expect(await getCardVolume(treeUri)).toMatchObject({ grantStatus: 'revoked' });
   });

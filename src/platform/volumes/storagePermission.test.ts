@@ -1,25 +1,25 @@
 import '../../../test/fakes/native/setUpNativeModules';
 
 import { fakeActivities, finishActivity, waitForActivity } from '../../../test/fakes/native/activities';
-import { fakeDevice } from '../../../test/fakes/native/fakeDevice';
+import { nativeState } from '../../../test/fakes/native/nativeState';
 import { fakePermissions } from '../../../test/fakes/native/permissionsModule';
 import { hasStoragePermission, requestStoragePermission } from './storagePermission';
 
 async function requestThroughSettings(isGranted: boolean) {
   const result = requestStoragePermission();
   await waitForActivity();
-  fakeDevice.hasStoragePermission = isGranted;
+  nativeState.hasStoragePermission = isGranted;
   finishActivity();
   return result;
 }
 
 beforeEach(() => {
-  fakeDevice.hasStoragePermission = false;
+  nativeState.hasStoragePermission = false;
 });
 
 describe.each([24, 29, 30, 36])('on API level %i', (apiLevel) => {
   it.each([true, false])('detects that the permission is %s', async (isGranted) => {
-    Object.assign(fakeDevice, { apiLevel, hasStoragePermission: isGranted });
+    Object.assign(nativeState, { apiLevel, hasStoragePermission: isGranted });
 
     expect(await hasStoragePermission()).toBe(isGranted);
   });
@@ -27,7 +27,7 @@ describe.each([24, 29, 30, 36])('on API level %i', (apiLevel) => {
 
 describe('All files access', () => {
   it('is detected on a full volume', async () => {
-    Object.assign(fakeDevice, { hasStoragePermission: true, errnoByOperation: { create: 'ENOSPC' } });
+    Object.assign(nativeState, { hasStoragePermission: true, errnoByOperation: { create: 'ENOSPC' } });
 
     expect(await hasStoragePermission()).toBe(true);
   });
@@ -63,7 +63,7 @@ describe('All files access', () => {
 
 describe('the runtime permissions of Android 10', () => {
   beforeEach(() => {
-    fakeDevice.apiLevel = 29;
+    nativeState.apiLevel = 29;
   });
 
   it.each([

@@ -43,7 +43,7 @@ async function removeConnection(
   const jobs = jobQueue
     .getJobs()
     .filter((job) => isJobActive(job) && getVolumeIds(job.request).includes(connection.id));
-  for (const job of jobs) jobQueue.cancel(job.id);
+  for (const job of jobs) jobQueue.cancelJob(job.id);
   await Promise.all(jobs.map((job) => jobQueue.waitUntilFinished(job.id)));
 
   panes.leaveVolume(connection.id);

@@ -17,7 +17,7 @@ export function startSelectionJob(
   secrets?: JobSecrets,
 ): void {
   overlays.confirmOverlay(() => {
-    jobQueue.enqueue(request, secrets);
+    jobQueue.enqueueJob(request, secrets);
     panes.clearActiveSelection();
   });
 }
@@ -28,7 +28,7 @@ export function requestDelete(services: AppServices, selection: ItemSelection): 
   if (isPermanent || services.settings.getState().confirmDelete) {
     services.overlays.openOverlay({ kind: 'delete', selection, isPermanent });
   } else {
-    services.jobQueue.enqueue({ op: 'delete', sources: selection.items, isPermanent });
+    services.jobQueue.enqueueJob({ op: 'delete', sources: selection.items, isPermanent });
     services.overlays.closeOverlay();
     services.panes.clearActiveSelection();
   }
@@ -54,12 +54,12 @@ export function retryJob({ jobQueue, overlays }: AppServices, { id, request, err
       kind: 'password',
       archive: request.archive,
       wasRejected: error === 'wrongPassword',
-      onSubmit: (password) => jobQueue.retry(id, { password }),
+      onSubmit: (password) => jobQueue.retryJob(id, { password }),
     });
     return;
   }
   overlays.closeOverlay();
-  jobQueue.retry(id);
+  jobQueue.retryJob(id);
 }
 
 /** Opens the job's details when undo had to leave something, so that the user sees what and why. */
@@ -73,7 +73,7 @@ export function undoJob({ jobQueue, messages, overlays }: AppServices, jobId: st
     }
   }
 
-  jobQueue.undo(jobId).then(reportResult, messages.showError);
+  jobQueue.undoJob(jobId).then(reportResult, messages.showError);
 }
 
 export function requestRename({ overlays }: AppServices, selection: ItemSelection): void {
@@ -82,7 +82,7 @@ export function requestRename({ overlays }: AppServices, selection: ItemSelectio
 
 /** Makes an older version the latest one. The present latest version stays, as an older one. */
 export function restoreVersion({ jobQueue, panes }: AppServices, item: FileItem): void {
-  jobQueue.enqueue({
+  jobQueue.enqueueJob({
     op: 'copy',
     sources: [item],
     destination: getParentLocation(item),

@@ -22,7 +22,7 @@ export async function startExtractJob(archiveName: string, bytes: Uint8Array, op
   const harness = createJobHarness([source, destination], { archives: service });
   const location = { volumeId: destination.volumeId, path: destinationPath };
   const request = { op: 'extract', archive, destination: location, directoryName: 'out' } as const;
-  return { host, harness, source, destination, jobId: harness.queue.enqueue(request, { password }) };
+  return { host, harness, source, destination, jobId: harness.queue.enqueueJob(request, { password }) };
 }
 
 /** `tree` is the whole destination volume after the job. */

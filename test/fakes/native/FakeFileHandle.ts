@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 import { promisify } from 'node:util';
 
-import { fakeDevice, getHostPath } from './fakeDevice';
 import { createIoException } from './fakeErrors';
+import { nativeState, getHostPath } from './nativeState';
 
 const readDescriptor = promisify(fs.read);
 const writeDescriptor = promisify(fs.write);
@@ -17,7 +17,7 @@ export class FakeFileHandle {
   constructor(descriptor: number, devicePath: string) {
     this.descriptor = descriptor;
     this.hostMountPath = getHostPath(devicePath.split('/').slice(0, 3).join('/'));
-    fakeDevice.openHandleCount += 1;
+    nativeState.openHandleCount += 1;
   }
 
   readBytes(maxByteCount: number) {
@@ -39,12 +39,12 @@ export class FakeFileHandle {
   close() {
     this.assertIdle();
     fs.closeSync(this.descriptor);
-    fakeDevice.openHandleCount -= 1;
+    nativeState.openHandleCount -= 1;
   }
 
   private async runOperation<Result>(kind: 'read' | 'write', operation: () => Promise<Result>) {
     this.assertIdle();
-    const errno = fs.existsSync(this.hostMountPath) ? fakeDevice.errnoByOperation[kind] : 'EIO';
+    const errno = fs.existsSync(this.hostMountPath) ? nativeState.errnoByOperation[kind] : 'EIO';
     if (errno) throw createIoException(errno);
     this.isBusy = true;
     try {

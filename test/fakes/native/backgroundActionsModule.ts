@@ -1,7 +1,7 @@
 import { AppRegistry } from 'react-native';
 
 import { fakeActivities, fakeAppState } from './activities';
-import { fakeDevice } from './fakeDevice';
+import { nativeState } from './nativeState';
 
 /** The time between `startForegroundService` and the service's `startForeground`. */
 export const SERVICE_START_DELAY_MS = 20;
@@ -31,7 +31,7 @@ export const backgroundActionsModule = {
 
   async start(options) {
     const isPastGracePeriod = Date.now() - fakeActivities.appStateChangedAt > BACKGROUND_GRACE_PERIOD_MS;
-    if (fakeDevice.apiLevel >= 31 && fakeAppState.currentState !== 'active' && isPastGracePeriod) {
+    if (nativeState.apiLevel >= 31 && fakeAppState.currentState !== 'active' && isPastGracePeriod) {
       throw new Error('startForegroundService() not allowed due to mAllowStartForeground false');
     }
     fakeService.state = 'starting';

@@ -2,16 +2,16 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { CARD_UUID, fakeDevice, getHostPath } from './fakeDevice';
 import { createNativeError } from './fakeErrors';
 import { FAT_RESERVED_CHARACTERS, listNames, statFile } from './javaFile';
+import { CARD_UUID, nativeState, getHostPath } from './nativeState';
 import { clearNameIndexes } from './resolveIgnoringCase';
 
 const TREE_URI_PREFIX = 'content://com.android.externalstorage.documents/tree/';
 
 /** Persists a grant, and returns its tree URI as Expo's picker spells it. */
 export function grantTree(treeId = `${CARD_UUID}:`) {
-  fakeDevice.grantedTreeIds.add(treeId);
+  nativeState.grantedTreeIds.add(treeId);
   return `${TREE_URI_PREFIX}${encodeURIComponent(treeId)}/`;
 }
 
@@ -23,7 +23,7 @@ export function isContentUri(uri: string) {
 export function resolveDocument(uri: string) {
   const [treeId, keyword, lastId] = uri.slice(TREE_URI_PREFIX.length).split('/').map(decodeURIComponent);
   const documentId = keyword === 'document' ? lastId : treeId;
-  if (!fakeDevice.grantedTreeIds.has(treeId) || !documentId.startsWith(treeId)) return null;
+  if (!nativeState.grantedTreeIds.has(treeId) || !documentId.startsWith(treeId)) return null;
   const devicePath = path.posix.resolve('/storage', documentId.replace(':', '/'));
   return statFile(devicePath) ? devicePath : null;
 }
@@ -37,7 +37,7 @@ export function openDocument(uri: string, flags: string) {
 /** Returns the new document's URI. */
 export function createDocument(parentUri: string, name: string, mimeType: string) {
   const parentPath = resolveDocument(parentUri);
-  if (!parentPath || !listNames(parentPath) || fakeDevice.errnoByOperation.create) return null;
+  if (!parentPath || !listNames(parentPath) || nativeState.errnoByOperation.create) return null;
 
   const needsExtension = mimeType === 'text/plain' && !name.endsWith('.txt');
   const devicePath = createUniquePath(parentPath, needsExtension ? `${name}.txt` : name);
@@ -51,7 +51,7 @@ export function createDocument(parentUri: string, name: string, mimeType: string
 
 export function renameDocument(uri: string, newName: string) {
   const devicePath = resolveDocument(uri);
-  if (!devicePath || fakeDevice.errnoByOperation.rename) return false;
+  if (!devicePath || nativeState.errnoByOperation.rename) return false;
   fs.renameSync(getHostPath(devicePath), getHostPath(createUniquePath(path.dirname(devicePath), newName)));
   clearNameIndexes();
   return true;
@@ -60,7 +60,7 @@ export function renameDocument(uri: string, newName: string) {
 /** Always recursive. */
 export function deleteDocument(uri: string) {
   const devicePath = resolveDocument(uri);
-  if (!devicePath || fakeDevice.deniedDirectoryPaths.has(devicePath)) return false;
+  if (!devicePath || nativeState.deniedDirectoryPaths.has(devicePath)) return false;
   fs.rmSync(getHostPath(devicePath), { recursive: true });
   return true;
 }

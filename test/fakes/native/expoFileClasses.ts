@@ -5,10 +5,10 @@ import path from 'node:path';
 
 import { hasViewer, startActivity } from './activities';
 import { createDocument, deleteDocument, isContentUri, openDocument, resolveDocument } from './documentFile';
-import { APPLICATION_ID, CACHE_PATH, FILES_PATH, getHostPath, normalizePath } from './fakeDevice';
 import { createNativeError } from './fakeErrors';
 import { FakeFileHandle } from './FakeFileHandle';
 import * as javaFile from './javaFile';
+import { APPLICATION_ID, CACHE_PATH, FILES_PATH, getHostPath, normalizePath } from './nativeState';
 
 /** `w` does not truncate. */
 const OPEN_FLAGS_BY_MODE = { r: 'r', rw: 'r+', w: 'r+', wa: 'a', wt: 'w' };

@@ -3,8 +3,8 @@ import fs from 'node:fs';
 import { grantTree } from './documentFile';
 import { FileSystemDirectory, FileSystemFile } from './expoFileClasses';
 import { FileSystemDownloadTask, FileSystemUploadTask } from './expoTransferTasks';
-import { CACHE_PATH, fakeDevice, FILES_PATH, getHostPath } from './fakeDevice';
 import { createNativeError } from './fakeErrors';
+import { CACHE_PATH, nativeState, FILES_PATH, getHostPath } from './nativeState';
 
 export function getDiskSpace() {
   const { bavail, blocks, bsize } = fs.statfsSync(getHostPath(FILES_PATH));
@@ -29,7 +29,7 @@ export const expoFileSystemModule = {
   },
 
   async pickDirectoryAsync() {
-    if (fakeDevice.pickedTreeId !== null) return { uri: grantTree(fakeDevice.pickedTreeId) };
+    if (nativeState.pickedTreeId !== null) return { uri: grantTree(nativeState.pickedTreeId) };
     throw createNativeError('ERR_PICKER_CANCELLED', 'The file picker was cancelled by the user');
   },
 };

@@ -2,10 +2,10 @@ import { fakeActivities, startActivityForResult } from './activities';
 import { expoFetchModule } from './expoFetchModule';
 import { parseFileUri } from './expoFileClasses';
 import { expoFileSystemModule } from './expoFileSystemModule';
-import { APPLICATION_ID } from './fakeDevice';
 import { createNativeError } from './fakeErrors';
 import { statFile } from './javaFile';
 import { keepAwakeModule } from './keepAwakeModule';
+import { APPLICATION_ID } from './nativeState';
 
 const ONLINE_STATE = { isConnected: true, isInternetReachable: true };
 

@@ -2,8 +2,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { fakeDevice, getHostPath, INTERNAL_STORAGE_PATH, isSharedStorage } from './fakeDevice';
 import { createIoException } from './fakeErrors';
+import { nativeState, getHostPath, INTERNAL_STORAGE_PATH, isSharedStorage } from './nativeState';
 import { clearNameIndexes, clearResolvedDirectories } from './resolveIgnoringCase';
 
 export const FAT_RESERVED_CHARACTERS = /["*:<>?\\|]/g;
@@ -21,7 +21,7 @@ export function canWrite(devicePath: string) {
 }
 
 export function listNames(devicePath: string) {
-  if (!statFile(devicePath)?.isDirectory || fakeDevice.deniedDirectoryPaths.has(devicePath)) return null;
+  if (!statFile(devicePath)?.isDirectory || nativeState.deniedDirectoryPaths.has(devicePath)) return null;
   return fs.readdirSync(getHostPath(devicePath));
 }
 
@@ -40,7 +40,7 @@ export function openFile(devicePath: string, flags: 'r' | 'r+' | 'w' | 'a') {
 export function writeFile(devicePath: string, content: string | Uint8Array, flags: 'w' | 'a') {
   const descriptor = openFile(devicePath, flags);
   try {
-    const errno = fakeDevice.errnoByOperation.write;
+    const errno = nativeState.errnoByOperation.write;
     if (errno && content.length > 0) throw createIoException(errno);
     fs.writeFileSync(descriptor, content);
   } finally {
@@ -57,7 +57,7 @@ export function makeDirectory(devicePath: string) {
 
 /** Replaces an existing file or empty directory, as rename(2) does. */
 export function renameFile(sourcePath: string, destinationPath: string) {
-  if (fakeDevice.errnoByOperation.rename || [sourcePath, destinationPath].some(findWriteErrno)) return false;
+  if (nativeState.errnoByOperation.rename || [sourcePath, destinationPath].some(findWriteErrno)) return false;
   try {
     fs.renameSync(getHostPath(sourcePath), getHostPath(destinationPath));
   } catch (error) {
@@ -81,20 +81,20 @@ export function setLastModified(devicePath: string, lastModified: number) {
 }
 
 function isInDeniedDirectory(devicePath: string) {
-  return fakeDevice.deniedDirectoryPaths.has(devicePath.slice(0, devicePath.lastIndexOf('/')));
+  return nativeState.deniedDirectoryPaths.has(devicePath.slice(0, devicePath.lastIndexOf('/')));
 }
 
 function isOnReadOnlyCard(devicePath: string) {
   return (
-    fakeDevice.apiLevel < 30 && isSharedStorage(devicePath) && !devicePath.startsWith(INTERNAL_STORAGE_PATH)
+    nativeState.apiLevel < 30 && isSharedStorage(devicePath) && !devicePath.startsWith(INTERNAL_STORAGE_PATH)
   );
 }
 
 function findWriteErrno(devicePath: string) {
-  const isDenied = fakeDevice.deniedDirectoryPaths.has(devicePath) || isInDeniedDirectory(devicePath);
+  const isDenied = nativeState.deniedDirectoryPaths.has(devicePath) || isInDeniedDirectory(devicePath);
   if (isDenied || isOnReadOnlyCard(devicePath)) return 'EACCES';
   const hasIllegalName = path.basename(devicePath).search(FAT_RESERVED_CHARACTERS) !== -1;
-  if (isSharedStorage(devicePath) && (!fakeDevice.hasStoragePermission || hasIllegalName)) return 'EPERM';
-  const { create: createErrno } = fakeDevice.errnoByOperation;
+  if (isSharedStorage(devicePath) && (!nativeState.hasStoragePermission || hasIllegalName)) return 'EPERM';
+  const { create: createErrno } = nativeState.errnoByOperation;
   return createErrno && !statFile(devicePath) ? createErrno : null;
 }

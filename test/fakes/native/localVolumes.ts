@@ -2,7 +2,7 @@ import { localStorageAccess } from '@/platform/volumes/localStorageAccess';
 
 import { type FileTree, writeFileTree } from '../../../dev/volumes/fileTrees';
 import { grantTree } from './documentFile';
-import { CARD_UUID, fakeDevice, insertCard } from './fakeDevice';
+import { CARD_UUID, nativeState, insertCard } from './nativeState';
 
 /** The real provider of the fake device's internal storage. */
 export function createInternalVolume(tree: FileTree = {}) {
@@ -17,7 +17,7 @@ export function createPathCardVolume(tree: FileTree = {}) {
 
 /** The real provider of a card on Android 10, with a grant for its root. */
 export function createSafCardVolume(tree: FileTree = {}) {
-  fakeDevice.apiLevel = 29;
+  nativeState.apiLevel = 29;
   insertCard();
   return createVolume(CARD_UUID, { [CARD_UUID]: grantTree() }, tree);
 }

@@ -6,8 +6,8 @@ import { Directory, File, FileMode } from 'expo-file-system';
 import { FileSystem } from 'react-native-file-access';
 
 import { readTextTree } from '../../support/volumes';
-import { fakeDevice, INTERNAL_STORAGE_PATH } from './fakeDevice';
 import { createInternalVolume, createSafCardVolume } from './localVolumes';
+import { nativeState, INTERNAL_STORAGE_PATH } from './nativeState';
 
 const ROOT_URI = `file://${INTERNAL_STORAGE_PATH}`;
 
@@ -64,7 +64,7 @@ describe('through SAF', () => {
   it('lists a directory as empty after the grant is revoked', async () => {
     const provider = await createSafCardVolume({ '/a.txt': 'a' });
 
-    fakeDevice.grantedTreeIds.clear();
+    nativeState.grantedTreeIds.clear();
 
     expect(await FileSystem.statDir(provider.getLocalUri('/'))).toEqual([]);
   });

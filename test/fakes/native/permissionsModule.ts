@@ -1,4 +1,4 @@
-import { fakeDevice } from './fakeDevice';
+import { nativeState } from './nativeState';
 
 function createInitialState() {
   return {
@@ -16,7 +16,7 @@ export function resetFakePermissions() {
 
 /** React Native's `PermissionsAndroid` module. From Android 11, it neither reflects nor grants storage access. */
 export const permissionsModule = {
-  checkPermission: async () => fakeDevice.apiLevel < 30 && fakeDevice.hasStoragePermission,
+  checkPermission: async () => nativeState.apiLevel < 30 && nativeState.hasStoragePermission,
 
   requestPermission: async (permission: string) => showPrompt(permission),
 
@@ -26,8 +26,8 @@ export const permissionsModule = {
 
 function showPrompt(permission: string) {
   fakePermissions.requestedPermissions.push(permission);
-  if (permission === 'android.permission.WRITE_EXTERNAL_STORAGE' && fakeDevice.apiLevel < 30) {
-    fakeDevice.hasStoragePermission = fakePermissions.promptResult === 'granted';
+  if (permission === 'android.permission.WRITE_EXTERNAL_STORAGE' && nativeState.apiLevel < 30) {
+    nativeState.hasStoragePermission = fakePermissions.promptResult === 'granted';
   }
   return fakePermissions.promptResult;
 }

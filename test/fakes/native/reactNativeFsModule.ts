@@ -1,15 +1,15 @@
 import fs from 'node:fs';
 
+import { createNativeError } from './fakeErrors';
+import * as javaFile from './javaFile';
 import {
   APPLICATION_ID,
   CACHE_PATH,
-  fakeDevice,
+  nativeState,
   getHostPath,
   INTERNAL_STORAGE_PATH,
   listCardPaths,
-} from './fakeDevice';
-import { createNativeError } from './fakeErrors';
-import * as javaFile from './javaFile';
+} from './nativeState';
 
 /** The native module of @dr.pogodin/react-native-fs. */
 export const reactNativeFsModule = {
@@ -25,11 +25,11 @@ export const reactNativeFsModule = {
   touch: async (devicePath: string, { mtime }) => javaFile.setLastModified(devicePath, mtime),
 
   async scanFile(devicePath: string) {
-    fakeDevice.scannedPaths.push(devicePath);
+    nativeState.scannedPaths.push(devicePath);
   },
 
   async getAllExternalFilesDirs() {
-    if (fakeDevice.hasUnmountedVolume) throw new Error('java.lang.NullPointerException');
+    if (nativeState.hasUnmountedVolume) throw new Error('java.lang.NullPointerException');
     return [INTERNAL_STORAGE_PATH, ...listCardPaths()].map(
       (mountPath) => `${mountPath}/Android/data/${APPLICATION_ID}/files`,
     );

@@ -5,15 +5,16 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+
 import { AppState, NativeModules, Platform } from 'react-native';
 
 import { fakeAppState, resetFakeActivities } from './activities';
 import { backgroundActionsModule, resetFakeService } from './backgroundActionsModule';
 import { EXPO_MODULES, resetExpoModules } from './expoModules';
-import { fakeDevice, resetFakeDevice } from './fakeDevice';
 import { resetFakeServer } from './fakeServer';
 import { fileAccessModule } from './fileAccessModule';
 import { resetFakeScreen } from './keepAwakeModule';
+import { nativeState, resetNativeState } from './nativeState';
 import { permissionsModule, resetFakePermissions } from './permissionsModule';
 import { reactNativeFsModule } from './reactNativeFsModule';
 
@@ -39,14 +40,14 @@ const requirePresetModule = expoModulesCore.requireNativeModule;
 expoModulesCore.requireNativeModule = (name: string) => EXPO_MODULES[name] ?? requirePresetModule(name);
 
 Object.defineProperties(NativeModules, Object.getOwnPropertyDescriptors(REACT_NATIVE_MODULES));
-Object.defineProperty(Platform, 'Version', { get: () => fakeDevice.apiLevel });
+Object.defineProperty(Platform, 'Version', { get: () => nativeState.apiLevel });
 Object.defineProperties(AppState, {
   currentState: { get: () => fakeAppState.currentState },
   addEventListener: { value: fakeAppState.addEventListener },
 });
 
 beforeEach(async () => {
-  resetFakeDevice(fs.mkdtempSync(path.join(os.tmpdir(), 'bifold-device-')));
+  resetNativeState(fs.mkdtempSync(path.join(os.tmpdir(), 'bifold-device-')));
   resetFakeActivities();
   resetFakePermissions();
   resetFakeScreen();
@@ -56,4 +57,4 @@ beforeEach(async () => {
   await jest.requireMock('@react-native-async-storage/async-storage').clear();
 });
 
-afterEach(() => fs.rmSync(fakeDevice.rootDirectory, { recursive: true }));
+afterEach(() => fs.rmSync(nativeState.rootDirectory, { recursive: true }));

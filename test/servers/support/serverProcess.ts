@@ -1,12 +1,13 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync } from 'node:fs';
 import { chmod, mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { get } from 'node:http';
 import { type AddressInfo, createServer, type Server } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
+
+import { findProgram } from '../../support/findProgram';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
@@ -26,14 +27,6 @@ interface ServerCommand {
   readyUrl: string;
   /** Runs once, after the first start. */
   setUp?: () => Promise<void>;
-}
-
-/** Debian installs Apache and nginx in /usr/sbin, which is not on an ordinary user's PATH. */
-export function findProgram(name: string) {
-  const directories = [...(process.env.PATH ?? '').split(path.delimiter), '/usr/sbin'];
-  const programPath = directories.map((directory) => path.join(directory, name)).find(existsSync);
-  if (!programPath) throw new Error(`Program not found on PATH: ${name}`);
-  return programPath;
 }
 
 /** Resolves to the port that the system chose. */

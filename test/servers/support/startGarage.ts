@@ -3,7 +3,8 @@ import { writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 
 import { CLOUD_LOGIN, GARAGE_RPC_SECRET } from '../../../dev/testLogins';
-import { createServerDirectory, findFreeAddress, findProgram, startServerProcess } from './serverProcess';
+import { findProgram } from '../../support/findProgram';
+import { createServerDirectory, findFreeAddress, startServerProcess } from './serverProcess';
 import type { TestServer } from './TestServer';
 
 const BUCKET_NAME = 'photos';

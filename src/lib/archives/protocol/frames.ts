@@ -1,6 +1,6 @@
 import type { Base64Codec } from '../ArchiveEngineHost';
 
-/** Bytes travel beside the JSON text, so that no serialiser walks through them. */
+/** Bytes travel beside the JSON text, so that no serializer walks through them. */
 export interface Payload {
   text: string;
   bytes?: Uint8Array;

@@ -73,7 +73,7 @@ describe('an extract job', () => {
   });
 
   it('never merges into an existing directory', async () => {
-    const destination = await createVolume('phone', { '/out/a.txt': 'old' });
+    const destination = await createVolume('localVolume', { '/out/a.txt': 'old' });
     const archive = await createZip([{ name: 'a.txt', content: 'new' }]);
 
     const { tree } = await runExtractJob('a.zip', archive, { destination });

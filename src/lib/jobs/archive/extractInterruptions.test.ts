@@ -18,7 +18,7 @@ beforeAll(async () => {
 
 /** Resolves when the first file is complete and the write of the second one waits for `release`. */
 async function startBlockedJob() {
-  const { volume: recordedVolume, getCalls } = recordCalls(await createVolume('phone'));
+  const { volume: recordedVolume, getCalls } = recordCalls(await createVolume('localVolume'));
   const { volume, reached, release } = blockCall(recordedVolume, 'write', 2);
   const started = await startExtractJob('a.tar.gz', archive, { destination: volume });
   await Promise.all([reached, started.harness.waitForJob(started.jobId, (job) => job.filesDone === 1)]);
@@ -34,7 +34,7 @@ describe('an interrupted extract job', () => {
   it('leaves only complete files, and no engine page, when it is cancelled', async () => {
     const { harness, jobId, destination, host, release } = await startBlockedJob();
 
-    harness.queue.cancel(jobId);
+    harness.queue.cancelJob(jobId);
     release();
     await harness.queue.waitUntilFinished(jobId);
 
@@ -44,7 +44,7 @@ describe('an interrupted extract job', () => {
 
   it('lets another archive job run while it is paused', async () => {
     const { harness, jobId, release } = await startBlockedJob();
-    harness.queue.pause(jobId);
+    harness.queue.pauseJob(jobId);
     release();
 
     const otherJob = await harness.runJob({ ...harness.getJob(jobId).request, directoryName: 'other' });
@@ -54,10 +54,10 @@ describe('an interrupted extract job', () => {
 
   it('completes when it is resumed after a pause', async () => {
     const { harness, jobId, destination, release } = await startBlockedJob();
-    harness.queue.pause(jobId);
+    harness.queue.pauseJob(jobId);
     release();
 
-    harness.queue.resume(jobId);
+    harness.queue.resumeJob(jobId);
     await harness.queue.waitUntilFinished(jobId);
 
     expect(await readFileSizes(destination)).toEqual(EXPECTED_SIZES);
@@ -67,7 +67,7 @@ describe('an interrupted extract job', () => {
     const { harness, jobId, destination, getCalls } = await startBlockedJob();
     await harness.restart();
 
-    harness.queue.resume(jobId);
+    harness.queue.resumeJob(jobId);
     await harness.queue.waitUntilFinished(jobId);
 
     expect(await readFileSizes(destination)).toEqual(EXPECTED_SIZES);
@@ -79,7 +79,7 @@ describe('an interrupted extract job', () => {
     await harness.restart();
     await writeFileTree(source, { '/a.tar.gz': await createTarGz([{ name: 'a', content: 'new' }]) });
 
-    harness.queue.resume(jobId);
+    harness.queue.resumeJob(jobId);
     await harness.queue.waitUntilFinished(jobId);
 
     expect(await readFileSizes(destination)).toEqual({ '/out/a': FILE_BYTE_COUNT, '/out (2)/a': 3 });

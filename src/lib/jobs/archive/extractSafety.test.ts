@@ -89,7 +89,7 @@ describe('extracting a hard link', () => {
     ['/secret.txt', 'unsafe'],
     ['secret.txt', 'link'],
   ])('skips a link to %s, which is not in the archive, as %s', async (hardLinkTarget, reason) => {
-    const destination = await createVolume('phone', { '/secret.txt': 'secret' });
+    const destination = await createVolume('localVolume', { '/secret.txt': 'secret' });
     const archive = await createTar([{ name: 'docs/link', hardLinkTarget }]);
 
     const { job, tree } = await runExtractJob('a.tar', archive, { destination });
@@ -131,9 +131,9 @@ describe('generated entry names and links', () => {
   }
 
   it.each([
-    ['a.zip', 'phone', createZip],
+    ['a.zip', 'localVolume', createZip],
     ['a.zip', 'share', createZip],
-    ['a.tar', 'phone', createTar],
+    ['a.tar', 'localVolume', createTar],
     ['a.tar', 'bucket', createTar],
   ])('in %s never cause a write outside the target on a %s', async (archiveName, variant, createArchive) => {
     const property = fc.asyncProperty(fc.array(entryArbitrary, { minLength: 1 }), async (entries) => {

@@ -14,11 +14,11 @@ const EXPECTED_ENTRIES = { 'a.txt': 'first', 'docs/': '', 'docs/.hidden': 'secon
 
 /** Zips everything in the root of `source` to `/new.zip`. */
 async function startZipJob(source, destination?) {
-  destination ??= await createVolume('phone');
+  destination ??= await createVolume('localVolume');
   const host = createInProcessEngineHost();
   const archives = createArchiveService({ host, languageTag: 'en-US' });
   const harness = createJobHarness([source, destination], { archives });
-  const jobId = harness.queue.enqueue({
+  const jobId = harness.queue.enqueueJob({
     op: 'zip',
     sources: await source.list('/'),
     destination: { volumeId: destination.volumeId, path: '/' },
@@ -47,15 +47,15 @@ describe('a zip job', () => {
   });
 
   it('counts the source files and bytes as its progress', async () => {
-    const { job } = await runZipJob(await createVolume('phone', SOURCE_TREE));
+    const { job } = await runZipJob(await createVolume('localVolume', SOURCE_TREE));
 
     expect(job).toMatchObject({ state: 'done', filesTotal: 2, filesDone: 2, bytesTotal: 11, bytesDone: 11 });
   });
 
   it('keeps an existing file that has the archive’s name', async () => {
-    const destination = await createVolume('phone', { '/new.zip': 'old' });
+    const destination = await createVolume('localVolume', { '/new.zip': 'old' });
 
-    const { job } = await runZipJob(await createVolume('phone', SOURCE_TREE), destination);
+    const { job } = await runZipJob(await createVolume('localVolume', SOURCE_TREE), destination);
 
     expect(job.createdPaths).toEqual(['/new (2).zip']);
   });
@@ -83,7 +83,7 @@ describe('a zip job', () => {
   ])('with an unreadable %s', (_kind, method, callNumber, path) => {
     async function runFailingJob() {
       return runZipJob(
-        failCall(await createVolume('phone', SOURCE_TREE), method, callNumber, 'accessDenied'),
+        failCall(await createVolume('localVolume', SOURCE_TREE), method, callNumber, 'accessDenied'),
       );
     }
 
@@ -104,7 +104,7 @@ describe('a zip job', () => {
   });
 
   it.each([2, 9])('fails when a source of 5 bytes yields %i', async (byteCount) => {
-    const source = await createVolume('phone', { '/a.txt': 'first' });
+    const source = await createVolume('localVolume', { '/a.txt': 'first' });
 
     const { job } = await runZipJob(
       interceptCall(source, 'read', 1, async () => [new Uint8Array(byteCount)]),
@@ -114,11 +114,11 @@ describe('a zip job', () => {
   });
 
   it('leaves no file, and no engine page, when it is cancelled', async () => {
-    const { volume, reached, release } = blockCall(await createVolume('phone', SOURCE_TREE), 'read');
+    const { volume, reached, release } = blockCall(await createVolume('localVolume', SOURCE_TREE), 'read');
     const { harness, jobId, destination, host } = await startZipJob(volume);
     await reached;
 
-    harness.queue.cancel(jobId);
+    harness.queue.cancelJob(jobId);
     release();
     await harness.queue.waitUntilFinished(jobId);
 
@@ -127,12 +127,12 @@ describe('a zip job', () => {
   });
 
   it('starts again after process death and leaves one zip', async () => {
-    const { volume, reached } = blockCall(await createVolume('phone', SOURCE_TREE), 'read');
+    const { volume, reached } = blockCall(await createVolume('localVolume', SOURCE_TREE), 'read');
     const { harness, jobId, destination } = await startZipJob(volume);
     await reached;
     await harness.restart();
 
-    harness.queue.resume(jobId);
+    harness.queue.resumeJob(jobId);
     await harness.queue.waitUntilFinished(jobId);
 
     expect(Object.keys(await readTextTree(destination))).toEqual(['/new.zip']);

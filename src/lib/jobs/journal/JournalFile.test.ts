@@ -10,7 +10,7 @@ describe('when internal storage is too full for the journal', () => {
   }
 
   it('files can still be moved off it', async () => {
-    const source = await createVolume('phone', { '/a': 'a' });
+    const source = await createVolume('localVolume', { '/a': 'a' });
 
     const job = await runWithoutJournal({ op: 'move', source, destination: await createVolume('share') });
 
@@ -18,8 +18,8 @@ describe('when internal storage is too full for the journal', () => {
   });
 
   it('an overwrite that needs two renames is refused', async () => {
-    const source = await createVolume('phone', { '/a': 'new' });
-    const destination = await createVolume('phone', { '/a': 'old' });
+    const source = await createVolume('localVolume', { '/a': 'new' });
+    const destination = await createVolume('localVolume', { '/a': 'old' });
 
     const job = await runWithoutJournal({ source, destination, conflictPolicy: 'overwrite' });
 

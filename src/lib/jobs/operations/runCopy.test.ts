@@ -22,7 +22,7 @@ describe('copy', () => {
     const tree = { '/x/.env': 'secret', '/x/empty': null, '/x/y/a.txt': 'a', '/x/zero': '' };
     const destination = await createVolume(variant);
 
-    await runCopyJob({ source: await createVolume('phone', tree), destination });
+    await runCopyJob({ source: await createVolume('localVolume', tree), destination });
 
     expect(await readTextTree(destination)).toEqual(tree);
   });
@@ -39,16 +39,16 @@ describe('copy', () => {
 
   it('copies a user’s file that has the extension of temporary files', async () => {
     const tree = { '/x/notes.bifold-tmp': 'notes' };
-    const destination = await createVolume('phone');
+    const destination = await createVolume('localVolume');
 
-    await runCopyJob({ source: await createVolume('phone', tree), destination });
+    await runCopyJob({ source: await createVolume('localVolume', tree), destination });
 
     expect(await readTextTree(destination)).toEqual(tree);
   });
 
   it('reports its totals and only the paths that it created', async () => {
-    const source = await createVolume('phone', { '/x/new.txt': '123', '/x/old.txt': '45' });
-    const destination = await createVolume('phone', { '/x/old.txt': 'old' });
+    const source = await createVolume('localVolume', { '/x/new.txt': '123', '/x/old.txt': '45' });
+    const destination = await createVolume('localVolume', { '/x/old.txt': 'old' });
 
     const { job } = await runCopyJob({ source, destination, conflictPolicy: 'overwrite' });
 
@@ -56,8 +56,8 @@ describe('copy', () => {
   });
 
   it.each(['/x', '/x/a.txt'])('keeps the date of %s', async (path) => {
-    const source = await createVolume('phone', { '/x/a.txt': 'a' });
-    const destination = await createVolume('phone');
+    const source = await createVolume('localVolume', { '/x/a.txt': 'a' });
+    const destination = await createVolume('localVolume');
     await source.setModifiedAt(path, Date.UTC(2020, 0, 1));
 
     await runCopyJob({ source, destination });
@@ -66,15 +66,15 @@ describe('copy', () => {
   });
 
   it('succeeds when the destination refuses to set a date', async () => {
-    const source = await createVolume('phone', { '/a.txt': 'a' });
-    const destination = failCall(await createVolume('phone'), 'setModifiedAt', 1, 'io');
+    const source = await createVolume('localVolume', { '/a.txt': 'a' });
+    const destination = failCall(await createVolume('localVolume'), 'setModifiedAt', 1, 'io');
 
     expect((await runCopyJob({ source, destination })).job.state).toBe('done');
   });
 
   it('copies the other items and reports one that was deleted after it was selected', async () => {
-    const source = await createVolume('phone', { '/a': 'a', '/b': 'b' });
-    const destination = await createVolume('phone');
+    const source = await createVolume('localVolume', { '/a': 'a', '/b': 'b' });
+    const destination = await createVolume('localVolume');
     const sources = await getItems(source, ['/a', '/b']);
     await source.delete(sources[0]);
 
@@ -88,10 +88,12 @@ describe('copy', () => {
   });
 
   it('reports an unreadable directory and copies the rest', async () => {
-    const source = interceptCalls(await createVolume('phone', { '/x/locked/a': 'a', '/x/b': 'b' }), (call) =>
-      call.path === '/x/locked' ? Promise.reject(createInjectedError('accessDenied')) : call.proceed(),
+    const source = interceptCalls(
+      await createVolume('localVolume', { '/x/locked/a': 'a', '/x/b': 'b' }),
+      (call) =>
+        call.path === '/x/locked' ? Promise.reject(createInjectedError('accessDenied')) : call.proceed(),
     );
-    const destination = await createVolume('phone');
+    const destination = await createVolume('localVolume');
 
     const { job } = await runCopyJob({ source, destination });
 
@@ -100,12 +102,12 @@ describe('copy', () => {
   });
 
   it('copies the new content of a file that changes after the scan', async () => {
-    const volume = await createVolume('phone', { '/a.txt': 'old' });
+    const volume = await createVolume('localVolume', { '/a.txt': 'old' });
     const source = interceptCall(volume, 'read', 1, async (call) => {
       await writeFileTree(volume, { '/a.txt': 'much newer' });
       return call.proceed();
     });
-    const destination = await createVolume('phone');
+    const destination = await createVolume('localVolume');
 
     await runCopyJob({ source, destination });
 
@@ -113,8 +115,8 @@ describe('copy', () => {
   });
 
   it('keeps the old file when an overwrite fails halfway', async () => {
-    const source = await createVolume('phone', { '/a.txt': 'new content' });
-    const destination = failHalfway(await createVolume('phone', { '/a.txt': 'old' }), 'io');
+    const source = await createVolume('localVolume', { '/a.txt': 'new content' });
+    const destination = failHalfway(await createVolume('localVolume', { '/a.txt': 'old' }), 'io');
 
     await runCopyJob({ source, destination, conflictPolicy: 'overwrite' });
 
@@ -122,8 +124,8 @@ describe('copy', () => {
   });
 
   it.each(['diskFull', 'fileTooLarge'])('names the cause %s and leaves no partial file', async (code) => {
-    const source = await createVolume('phone', { '/a.txt': 'content' });
-    const destination = failHalfway(await createVolume('phone'), code);
+    const source = await createVolume('localVolume', { '/a.txt': 'content' });
+    const destination = failHalfway(await createVolume('localVolume'), code);
 
     const { job } = await runCopyJob({ source, destination });
 
@@ -132,8 +134,8 @@ describe('copy', () => {
   });
 
   it('refuses before writing when the known free space is too small', async () => {
-    const source = await createVolume('phone', { '/x/a': '123', '/x/b': '456' });
-    const destination = await createVolume('phone');
+    const source = await createVolume('localVolume', { '/x/a': '123', '/x/b': '456' });
+    const destination = await createVolume('localVolume');
     destination.getUsage = async () => ({ freeBytes: 5, totalBytes: 100 });
 
     const { job } = await runCopyJob({ source, destination });
@@ -143,15 +145,15 @@ describe('copy', () => {
   });
 
   it('does not count files that it will skip against the free space', async () => {
-    const source = await createVolume('phone', { '/x/a': '123', '/x/b': '456' });
-    const destination = await createVolume('phone', { '/x/a': '123' });
+    const source = await createVolume('localVolume', { '/x/a': '123', '/x/b': '456' });
+    const destination = await createVolume('localVolume', { '/x/a': '123' });
     destination.getUsage = async () => ({ freeBytes: 5, totalBytes: 100 });
 
     expect((await runCopyJob({ source, destination, conflictPolicy: 'skip' })).job.state).toBe('done');
   });
 
   it('copies each source to its own path below sourceRootPath', async () => {
-    const source = await createVolume('phone', {
+    const source = await createVolume('localVolume', {
       '/DCIM/a': 'a',
       '/DCIM/2024/05/b': 'b',
       '/DCIM/2024/c': 'c',
@@ -169,7 +171,7 @@ describe('copy', () => {
   });
 
   it('copies /a into /ab', async () => {
-    const volume = await createVolume('phone', { '/a/f': 'f', '/ab': null });
+    const volume = await createVolume('localVolume', { '/a/f': 'f', '/ab': null });
 
     await runCopyJob({ source: volume, destination: volume, paths: ['/a'], destinationPath: '/ab' });
 
@@ -177,14 +179,14 @@ describe('copy', () => {
   });
 
   it('refuses /a into /A/b on a case-insensitive volume', async () => {
-    const volume = await createVolume('phone', { '/a/b': null });
+    const volume = await createVolume('localVolume', { '/a/b': null });
     const request = await createTransferRequest({
       source: volume,
       destination: volume,
       destinationPath: '/A/b',
     });
 
-    expect(() => createJobHarness([volume]).queue.enqueue(request)).toThrow(
+    expect(() => createJobHarness([volume]).queue.enqueueJob(request)).toThrow(
       expect.objectContaining({ code: 'destinationInsideSource' }),
     );
   });
@@ -199,7 +201,7 @@ describe('copy', () => {
   });
 
   it('passes the local URI of the source to the destination', async () => {
-    const source = await createVolume('phone', { '/a.txt': 'a' });
+    const source = await createVolume('localVolume', { '/a.txt': 'a' });
     source.getLocalUri = (path) => `file://${path}`;
     const { volume: destination, getCalls } = recordCalls(await createVolume('share'));
 
@@ -209,10 +211,13 @@ describe('copy', () => {
   });
 
   it('reports the new files to the media index in one batch', async () => {
-    const destination = await createVolume('phone');
+    const destination = await createVolume('localVolume');
     destination.scanMedia = jest.fn(async () => {});
 
-    await runCopyJob({ source: await createVolume('phone', { '/a.jpg': 'a', '/b.jpg': 'b' }), destination });
+    await runCopyJob({
+      source: await createVolume('localVolume', { '/a.jpg': 'a', '/b.jpg': 'b' }),
+      destination,
+    });
 
     expect(destination.scanMedia.mock.calls).toEqual([[['/a.jpg', '/b.jpg']]]);
   });

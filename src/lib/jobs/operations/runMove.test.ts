@@ -17,7 +17,7 @@ const TREE = { '/x/a': 'aa', '/x/empty': null, '/x/y/b': 'bb' };
 describe('move', () => {
   it.each(VOLUME_VARIANTS)('moves a tree off a %s', async (variant) => {
     const source = await createVolume(variant, TREE);
-    const destination = await createVolume('phone');
+    const destination = await createVolume('localVolume');
 
     await runMoveJob({ source, destination });
 
@@ -33,7 +33,7 @@ describe('move', () => {
   });
 
   it('moves a directory within a volume by one rename, without listing it', async () => {
-    const { volume, getCalls } = recordCalls(await createVolume('phone', { ...TREE, '/to': null }));
+    const { volume, getCalls } = recordCalls(await createVolume('localVolume', { ...TREE, '/to': null }));
 
     await runMoveJob({ source: volume, destination: volume, paths: ['/x'], destinationPath: '/to' });
 
@@ -41,7 +41,7 @@ describe('move', () => {
   });
 
   it('does nothing when the destination is the directory of the source', async () => {
-    const volume = await createVolume('phone', { '/a.txt': 'a' });
+    const volume = await createVolume('localVolume', { '/a.txt': 'a' });
 
     const { job } = await runMoveJob({ source: volume, destination: volume, conflictPolicy: 'overwrite' });
 
@@ -52,11 +52,14 @@ describe('move', () => {
   it('deletes only the sources of verified files when the card is removed during the second one', async () => {
     let markFirstFileMoved;
     const firstFileMoved = new Promise((resolve) => (markFirstFileMoved = resolve));
-    const source = interceptCall(await createVolume('phone', { '/1': '1', '/2': '2' }), 'delete', 1, (call) =>
-      call.proceed().then(markFirstFileMoved),
+    const source = interceptCall(
+      await createVolume('localVolume', { '/1': '1', '/2': '2' }),
+      'delete',
+      1,
+      (call) => call.proceed().then(markFirstFileMoved),
     );
     let isRemoved = false;
-    const card = interceptCalls(await createVolume('phone'), (call) =>
+    const card = interceptCalls(await createVolume('localVolume'), (call) =>
       isRemoved ? Promise.reject(createInjectedError('volumeUnavailable')) : call.proceed(),
     );
     const destination = interceptCall(card, 'write', 2, async (call) => {
@@ -74,7 +77,7 @@ describe('move', () => {
   it.each(['accessDenied', 'diskFull', 'fileTooLarge'])(
     'keeps the sources when writes fail with %s',
     async (code) => {
-      const source = await createVolume('phone', { '/x/a': 'a' });
+      const source = await createVolume('localVolume', { '/x/a': 'a' });
       const destination = failEveryCall(await createVolume('share'), 'write', code);
 
       const { job } = await runMoveJob({ source, destination });
@@ -87,7 +90,7 @@ describe('move', () => {
   it.each(VOLUME_VARIANTS)(
     'keeps the source when a %s accepts the write and stores 0 bytes',
     async (variant) => {
-      const source = await createVolume('phone', { '/a': 'a', '/b': 'b' });
+      const source = await createVolume('localVolume', { '/a': 'a', '/b': 'b' });
       const destination = truncateWrites(await createVolume(variant));
 
       const { job } = await runMoveJob({ source, destination });
@@ -106,7 +109,7 @@ describe('move', () => {
   ])(
     'keeps the source when the final request to a %s reports an error in its body',
     async (variant, method) => {
-      const source = await createVolume('phone', { '/a': 'a' });
+      const source = await createVolume('localVolume', { '/a': 'a' });
       const destination = failEveryCall(await createVolume(variant), method, 'serverError');
 
       await runMoveJob({ source, destination });
@@ -118,7 +121,7 @@ describe('move', () => {
   it('fails the item when its source cannot be deleted', async () => {
     const source = failEveryCall(await createVolume('share', { '/a': 'a' }), 'delete', 'serverError');
 
-    const { job } = await runMoveJob({ source, destination: await createVolume('phone') });
+    const { job } = await runMoveJob({ source, destination: await createVolume('localVolume') });
 
     expect(job.outcomes).toEqual([{ path: '/a', kind: 'failed', error: 'serverError' }]);
   });
@@ -132,7 +135,7 @@ describe('move', () => {
     expect(await readTextTree(source)).toEqual(TREE);
   });
 
-  it.each(['phone', 'safCard'])('keeps a skipped source and its parent on a %s', async (variant) => {
+  it.each(['localVolume', 'safCard'])('keeps a skipped source and its parent on a %s', async (variant) => {
     const volume = await createVolume(variant, { '/x/a': 'new', '/x/b': 'b', '/to/x/a': 'old' });
 
     await runMoveJob({
@@ -150,8 +153,8 @@ describe('move', () => {
     ['appears in', { '/x/new': 'new' }, { path: '/x', kind: 'kept', reason: 'notEmpty' }],
     ['changes in', { '/x/a': 'edited' }, { path: '/x/a', kind: 'kept', reason: 'changed' }],
   ])('keeps a file that %s the source directory during the move', async (_, change, expectedOutcome) => {
-    const source = await createVolume('phone', { '/x/a': 'a' });
-    const destination = interceptCall(await createVolume('phone'), 'rename', 1, async (call) => {
+    const source = await createVolume('localVolume', { '/x/a': 'a' });
+    const destination = interceptCall(await createVolume('localVolume'), 'rename', 1, async (call) => {
       await writeFileTree(source, change);
       return call.proceed();
     });
@@ -165,13 +168,13 @@ describe('move', () => {
   it('keeps the dot files that the source server does not list', async () => {
     const volume = await createVolume('share', { '/x/a': 'a', '/x/.env': 'secret' });
 
-    await runMoveJob({ source: omitDotFiles(volume), destination: await createVolume('phone') });
+    await runMoveJob({ source: omitDotFiles(volume), destination: await createVolume('localVolume') });
 
     expect(await readTextTree(volume)).toEqual({ '/x/.env': 'secret' });
   });
 
   it('leaves a new file at an already moved path when it is tried again', async () => {
-    const source = await createVolume('phone', { '/a': 'a', '/b': 'b' });
+    const source = await createVolume('localVolume', { '/a': 'a', '/b': 'b' });
     const destination = failCall(await createVolume('share'), 'write', 2, 'serverError');
     const { harness, job } = await runMoveJob({ source, destination });
     await writeFileTree(source, { '/a': 'new' });

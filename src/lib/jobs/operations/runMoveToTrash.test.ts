@@ -9,7 +9,7 @@ const TREE = { '/x/a': 'a', '/x/y/b': 'b' };
 afterEach(() => jest.restoreAllMocks());
 
 describe('move to the trash', () => {
-  it.each(['phone', 'safCard'])('lists the item under its original path on a %s', async (variant) => {
+  it.each(['localVolume', 'safCard'])('lists the item under its original path on a %s', async (variant) => {
     const volume = await createVolume(variant, TREE);
 
     const { harness } = await runDeleteJob(volume, ['/x/a']);
@@ -19,17 +19,17 @@ describe('move to the trash', () => {
     expect(await readTextFile(volume, entry.trashPath)).toBe('a');
   });
 
-  it.each(['phone', 'safCard'])('can be undone on a %s', async (variant) => {
+  it.each(['localVolume', 'safCard'])('can be undone on a %s', async (variant) => {
     const volume = await createVolume(variant, TREE);
     const { harness, job } = await runDeleteJob(volume, ['/x']);
 
-    await harness.queue.undo(job.id);
+    await harness.queue.undoJob(job.id);
 
     expect(await readTextTree(volume)).toEqual({ ...TREE, '/.trash': null });
   });
 
   it('costs one rename for a directory, and no listing', async () => {
-    const { volume, getCalls } = recordCalls(await createVolume('phone', TREE));
+    const { volume, getCalls } = recordCalls(await createVolume('localVolume', TREE));
 
     await runDeleteJob(volume, ['/x']);
 
@@ -38,7 +38,7 @@ describe('move to the trash', () => {
 
   it('makes two restorable entries for one path deleted twice in one millisecond', async () => {
     jest.spyOn(Date, 'now').mockReturnValue(1_700_000_000_000);
-    const volume = await createVolume('phone', { '/x/a': 'first' });
+    const volume = await createVolume('localVolume', { '/x/a': 'first' });
     const { harness } = await runDeleteJob(volume, ['/x/a']);
     await writeFileTree(volume, { '/x/a': 'second' });
     await runDeleteJob(volume, ['/x/a'], { harness });
@@ -49,7 +49,7 @@ describe('move to the trash', () => {
   });
 
   it.each([
-    ['phone', 'the record', 1],
+    ['localVolume', 'the record', 1],
     ['safCard', 'the second file', 3],
   ])('deletes nothing when a %s has no free space for %s', async (variant, _, callNumber) => {
     const volume = failCall(await createVolume(variant, TREE), 'write', callNumber, 'diskFull');
@@ -106,10 +106,10 @@ describe('undo of a move to the trash', () => {
     ['deleted forever', (harness, entries) => harness.trash.deleteForever(entries)],
     ['restored', (harness, entries) => harness.runJob({ op: 'restore', entries })],
   ])('reports an item that has been %s', async (_, removeEntries) => {
-    const { harness, job } = await runDeleteJob(await createVolume('phone', TREE), ['/x/a']);
+    const { harness, job } = await runDeleteJob(await createVolume('localVolume', TREE), ['/x/a']);
     await removeEntries(harness, harness.trash.getEntries());
 
-    await harness.queue.undo(job.id);
+    await harness.queue.undoJob(job.id);
 
     expect(harness.getJob(job.id).outcomes).toEqual([{ path: '/x/a', kind: 'failed', error: 'notInTrash' }]);
   });

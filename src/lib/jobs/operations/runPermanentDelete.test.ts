@@ -56,19 +56,19 @@ describe.each([
   {
     trigger: 'Try again',
     stopDelete: (volume) => failCall(volume, 'delete', 1, 'locked'),
-    continueJob: (harness, jobId) => harness.queue.retry(jobId),
+    continueJob: (harness, jobId) => harness.queue.retryJob(jobId),
   },
   {
     trigger: 'Resume after process death',
     stopDelete: (volume) => blockCall(volume, 'delete').volume,
-    continueJob: (harness, jobId) => harness.restart().then(() => harness.queue.resume(jobId)),
+    continueJob: (harness, jobId) => harness.restart().then(() => harness.queue.resumeJob(jobId)),
   },
 ])('a permanent delete that continues a day later on $trigger', ({ stopDelete, continueJob }) => {
   async function deleteAfterChange(path, changeVolume) {
     const volume = await createVolume('share', { '/x/y/a': 'a', '/b': 'b' });
     const harness = createJobHarness([stopDelete(volume)]);
     const sources = await getItems(volume, [path]);
-    const jobId = harness.queue.enqueue({ op: 'delete', sources, isPermanent: true });
+    const jobId = harness.queue.enqueueJob({ op: 'delete', sources, isPermanent: true });
     await jest.advanceTimersByTimeAsync(0);
     advanceDays(1);
     await changeVolume(volume);

@@ -21,7 +21,7 @@ describe.each([
   ['a swap', { '/a': 'b', '/b': 'a' }, { '/a': 'B', '/b': 'A', '/c': 'C' }],
   ['a cycle of three', { '/a': 'b', '/b': 'c', '/c': 'a' }, { '/a': 'C', '/b': 'A', '/c': 'B' }],
 ])('renaming %s', (_, newNamesByPath, expectedTree) => {
-  it.each(['phone', 'versionedBucket'])('works on a %s', async (variant) => {
+  it.each(['localVolume', 'versionedBucket'])('works on a %s', async (variant) => {
     const volume = await createVolume(variant, TREE);
 
     await runRenameJob(volume, newNamesByPath);
@@ -29,11 +29,11 @@ describe.each([
     expect(await readTextTree(volume)).toEqual(expectedTree);
   });
 
-  it.each(['phone', 'versionedBucket'])('can be undone on a %s', async (variant) => {
+  it.each(['localVolume', 'versionedBucket'])('can be undone on a %s', async (variant) => {
     const volume = await createVolume(variant, TREE);
     const { harness, job } = await runRenameJob(volume, newNamesByPath);
 
-    await harness.queue.undo(job.id);
+    await harness.queue.undoJob(job.id);
 
     expect(await readTextTree(volume)).toEqual(TREE);
   });
@@ -41,7 +41,7 @@ describe.each([
 
 describe('rename', () => {
   it('changes only the case on a case-insensitive volume', async () => {
-    const volume = await createVolume('phone', { '/a.MP4': 'video' });
+    const volume = await createVolume('localVolume', { '/a.MP4': 'video' });
 
     await runRenameJob(volume, { '/a.MP4': 'a.mp4' });
 
@@ -60,7 +60,7 @@ describe('rename', () => {
     ['b', 'alreadyExists'],
     ['a/b', 'invalidName'],
   ])('changes nothing for the new name %s', async (newName, expectedError) => {
-    const volume = await createVolume('phone', TREE);
+    const volume = await createVolume('localVolume', TREE);
 
     const { job } = await runRenameJob(volume, { '/a': newName });
 
@@ -68,14 +68,17 @@ describe('rename', () => {
     expect(job.error).toBe(expectedError);
   });
 
-  it.each(['phone', 'bucket'])('loses neither of two items that get one name on a %s', async (variant) => {
-    const volume = await createVolume(variant, TREE);
+  it.each(['localVolume', 'bucket'])(
+    'loses neither of two items that get one name on a %s',
+    async (variant) => {
+      const volume = await createVolume(variant, TREE);
 
-    const { job } = await runRenameJob(volume, { '/a': 'z', '/b': 'z' });
+      const { job } = await runRenameJob(volume, { '/a': 'z', '/b': 'z' });
 
-    expect(await readTextTree(volume)).toEqual({ '/z': 'A', '/b': 'B', '/c': 'C' });
-    expect(job.outcomes).toMatchObject([{ path: '/b', kind: 'failed', error: 'alreadyExists' }]);
-  });
+      expect(await readTextTree(volume)).toEqual({ '/z': 'A', '/b': 'B', '/c': 'C' });
+      expect(job.outcomes).toMatchObject([{ path: '/b', kind: 'failed', error: 'alreadyExists' }]);
+    },
+  );
 
   it('does not merge a directory of a bucket into one that has the new name', async () => {
     const tree = { '/x/a': 'A', '/y/b': 'B' };
@@ -104,7 +107,7 @@ describe('rename', () => {
   });
 
   it.each([2, 3])('restores the original names when rename number %i of a swap fails', async (callNumber) => {
-    const volume = failCall(await createVolume('phone', TREE), 'rename', callNumber, 'io');
+    const volume = failCall(await createVolume('localVolume', TREE), 'rename', callNumber, 'io');
 
     await runRenameJob(volume, { '/a': 'b', '/b': 'a' });
 

@@ -4,7 +4,7 @@ import { readTextTree } from '../../../../test/support/volumes';
 import { createVolume } from '../../../../test/support/volumeVariants';
 
 async function trashFile() {
-  const volume = await createVolume('phone', { '/x/y/a.txt': 'a' });
+  const volume = await createVolume('localVolume', { '/x/y/a.txt': 'a' });
   const { harness } = await runDeleteJob(volume, ['/x/y/a.txt']);
   const restoreAll = () => harness.runJob({ op: 'restore', entries: harness.trash.getEntries() });
   return { volume, harness, restoreAll };

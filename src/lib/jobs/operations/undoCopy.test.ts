@@ -8,10 +8,10 @@ import { createVolume, VOLUME_VARIANTS } from '../../../../test/support/volumeVa
 const TREE = { '/x/a': 'a', '/x/y/b': 'b' };
 
 async function copyTree(destination, conflictPolicy = 'keepBoth') {
-  const source = await createVolume('phone', TREE);
+  const source = await createVolume('localVolume', TREE);
   const { harness, job } = await runCopyJob({ source, destination, conflictPolicy });
   async function undoJob() {
-    await harness.queue.undo(job.id);
+    await harness.queue.undoJob(job.id);
     return harness.getJob(job.id);
   }
   return { source, undoJob };
@@ -29,7 +29,7 @@ describe('undo of a copy', () => {
   });
 
   it('leaves an overwritten file and a directory that existed before', async () => {
-    const destination = await createVolume('phone', { '/x/a': 'old', '/x/y': null });
+    const destination = await createVolume('localVolume', { '/x/a': 'old', '/x/y': null });
     const { undoJob } = await copyTree(destination, 'overwrite');
 
     await undoJob();
@@ -38,8 +38,8 @@ describe('undo of a copy', () => {
   });
 
   it.each([
-    ['added', 'phone', { '/x/y/new': 'new' }, { path: '/x/y', kind: 'kept', reason: 'notEmpty' }],
-    ['edited', 'phone', { '/x/y/b': 'edited' }, { path: '/x/y/b', kind: 'kept', reason: 'changed' }],
+    ['added', 'localVolume', { '/x/y/new': 'new' }, { path: '/x/y', kind: 'kept', reason: 'notEmpty' }],
+    ['edited', 'localVolume', { '/x/y/b': 'edited' }, { path: '/x/y/b', kind: 'kept', reason: 'changed' }],
     ['edited', 'bucket', { '/x/y/b': 'B' }, { path: '/x/y/b', kind: 'kept', reason: 'changed' }],
   ])('keeps a file %s since on a %s, and reports it', async (_, variant, change, expectedOutcome) => {
     const destination = await createVolume(variant);
@@ -51,7 +51,7 @@ describe('undo of a copy', () => {
   });
 
   it('keeps a file whose source is missing, and reports it', async () => {
-    const destination = await createVolume('phone');
+    const destination = await createVolume('localVolume');
     const { source, undoJob } = await copyTree(destination);
     await source.delete(await getItem(source, '/x/a'));
 
@@ -60,7 +60,7 @@ describe('undo of a copy', () => {
   });
 
   it('keeps a file whose source has been replaced', async () => {
-    const destination = await createVolume('phone');
+    const destination = await createVolume('localVolume');
     const { source, undoJob } = await copyTree(destination);
     await writeFileTree(source, { '/x/a': 'another file' });
 
@@ -76,20 +76,20 @@ describe('undo of a copy', () => {
       throw createInjectedError('unreachable');
     });
     const { harness, job } = await runCopyJob({
-      source: await createVolume('phone', { '/a': 'a' }),
+      source: await createVolume('localVolume', { '/a': 'a' }),
       destination,
     });
-    const undo = harness.queue.undo(job.id);
+    const undo = harness.queue.undoJob(job.id);
     await harness.waitForJob(job.id, ({ pauseReason }) => pauseReason === 'unreachable');
 
-    harness.queue.resume(job.id);
+    harness.queue.resumeJob(job.id);
     await undo;
 
     expect(await readTextTree(volume)).toEqual({ '/a': 'edited' });
   });
 
   it('keeps a file that has taken the name of a created directory', async () => {
-    const destination = await createVolume('phone');
+    const destination = await createVolume('localVolume');
     const { undoJob } = await copyTree(destination);
     await destination.rename(await getItem(destination, '/x'), '/renamed');
     await writeFileTree(destination, { '/x': 'file' });
@@ -100,13 +100,15 @@ describe('undo of a copy', () => {
   });
 
   it('reports a file that it cannot delete', async () => {
-    const { undoJob } = await copyTree(failEveryCall(await createVolume('phone'), 'delete', 'accessDenied'));
+    const { undoJob } = await copyTree(
+      failEveryCall(await createVolume('localVolume'), 'delete', 'accessDenied'),
+    );
 
     expect((await undoJob()).error).toBe('accessDenied');
   });
 
   it('does nothing after 30 seconds', async () => {
-    const destination = await createVolume('phone');
+    const destination = await createVolume('localVolume');
     const { undoJob } = await copyTree(destination);
     jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + 31_000);
 

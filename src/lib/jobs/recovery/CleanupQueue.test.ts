@@ -8,16 +8,16 @@ afterEach(() => jest.useRealTimers());
 
 describe('the temporary file of a job cancelled during an outage', () => {
   async function cancelDuringOutage(code, volume) {
-    const source = await createVolume('phone', { '/a': 'aa' });
+    const source = await createVolume('localVolume', { '/a': 'aa' });
     const destination = interceptCall(volume, 'write', 1, async (call) => {
       await writeFirstHalf(call);
       if (code === 'offline') harness.setOnline(false);
       throw createInjectedError(code);
     });
     const harness = createJobHarness([source, destination]);
-    const jobId = harness.queue.enqueue(await createTransferRequest({ source, destination }));
+    const jobId = harness.queue.enqueueJob(await createTransferRequest({ source, destination }));
     await harness.waitForJob(jobId, ({ state }) => state === 'paused');
-    harness.queue.cancel(jobId);
+    harness.queue.cancelJob(jobId);
     return { harness, job: await harness.queue.waitUntilFinished(jobId) };
   }
 

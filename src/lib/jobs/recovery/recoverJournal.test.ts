@@ -17,11 +17,11 @@ async function interruptTransfer({
     beforeProcessDeath(call).then(waitForever),
   );
   const harness = createJobHarness([destination, options.source]);
-  const jobId = harness.queue.enqueue(await createTransferRequest(options));
+  const jobId = harness.queue.enqueueJob(await createTransferRequest(options));
   await jest.runAllTimersAsync();
   harness.killProcess();
 
-  async function restartWithCommand(command: 'resume' | 'cancel') {
+  async function restartWithCommand(command: 'resumeJob' | 'cancelJob') {
     await harness.restart();
     harness.queue[command](jobId);
     return harness.queue.waitUntilFinished(jobId);
@@ -30,8 +30,8 @@ async function interruptTransfer({
 }
 
 async function interruptSecondFile(options = {}) {
-  const source = await createVolume('phone', { '/x/a': 'aa', '/x/b': 'bb' });
-  const { volume: destination, getCalls } = recordCalls(await createVolume('phone'));
+  const source = await createVolume('localVolume', { '/x/a': 'aa', '/x/b': 'bb' });
+  const { volume: destination, getCalls } = recordCalls(await createVolume('localVolume'));
   const transfer = {
     source,
     destination,
@@ -44,8 +44,8 @@ async function interruptSecondFile(options = {}) {
 }
 
 async function interruptOverwrite(method, callNumber) {
-  const source = await createVolume('phone', { '/a': 'new' });
-  const destination = await createVolume('phone', { '/a': 'old' });
+  const source = await createVolume('localVolume', { '/a': 'new' });
+  const destination = await createVolume('localVolume', { '/a': 'old' });
   const transfer = { source, destination, conflictPolicy: 'overwrite', method, callNumber };
   return { destination, ...(await interruptTransfer(transfer)) };
 }
@@ -75,7 +75,7 @@ describe('after process death', () => {
   it('Resume writes only what was not verified', async () => {
     const { destination, getCalls, restartWithCommand } = await interruptSecondFile();
 
-    await restartWithCommand('resume');
+    await restartWithCommand('resumeJob');
 
     expect(await readTextTree(destination)).toEqual({ '/x/a': 'aa', '/x/b': 'bb' });
     expect(getCalls('write')).toHaveLength(3);
@@ -85,7 +85,7 @@ describe('after process death', () => {
     const { destination, restartWithCommand } = await interruptSecondFile();
     await destination.delete(await getItem(destination, '/x/a'));
 
-    await restartWithCommand('resume');
+    await restartWithCommand('resumeJob');
 
     expect(await readTextTree(destination)).toEqual({ '/x/a': 'aa', '/x/b': 'bb' });
   });
@@ -94,13 +94,13 @@ describe('after process death', () => {
     const { destination, restartWithCommand } = await interruptSecondFile({ conflictPolicy: 'overwrite' });
     await writeFileTree(destination, { '/x/a': 'edited' });
 
-    await restartWithCommand('resume');
+    await restartWithCommand('resumeJob');
 
     expect(await readTextTree(destination)).toMatchObject({ '/x/a': 'edited' });
   });
 
   it('Resume does not take an object of the same size for its own unconfirmed upload', async () => {
-    const source = await createVolume('phone', { '/a': 'mine' });
+    const source = await createVolume('localVolume', { '/a': 'mine' });
     const destination = await createVolume('bucket');
     const { restartWithCommand } = await interruptTransfer({
       op: 'move',
@@ -110,7 +110,7 @@ describe('after process death', () => {
     });
     await writeFileTree(destination, { '/a': 'else' });
 
-    await restartWithCommand('resume');
+    await restartWithCommand('resumeJob');
 
     expect(await readTextTree(destination)).toEqual({ '/a': 'else', '/a (2)': 'mine' });
   });
@@ -126,16 +126,16 @@ describe('after process death', () => {
     };
     const { restartWithCommand } = await interruptTransfer({ ...transfer, method: 'createDirectory' });
 
-    await restartWithCommand('resume');
+    await restartWithCommand('resumeJob');
 
     expect(await readTextTree(volume)).toEqual({ '/to/a': null, '/to/a (2)/f': '1', '/to/a (3)/f': '2' });
   });
 
   it('Resume of a move keeps its sources when another card is in the slot', async () => {
     const { harness, source, restartWithCommand } = await interruptSecondFile({ op: 'move' });
-    harness.volumes = [source, await createVolume('phone')];
+    harness.volumes = [source, await createVolume('localVolume')];
 
-    const job = await restartWithCommand('resume');
+    const job = await restartWithCommand('resumeJob');
 
     expect([job.error, await readTextTree(source)]).toEqual(['volumeUnavailable', { '/x/b': 'bb' }]);
   });
@@ -143,18 +143,18 @@ describe('after process death', () => {
   it('Cancel removes the temporary files and the journal', async () => {
     const { harness, destination, restartWithCommand } = await interruptSecondFile();
 
-    await restartWithCommand('cancel');
+    await restartWithCommand('cancelJob');
 
     expect([await readTextTree(destination), harness.journalFiles.size]).toEqual([{ '/x/a': 'aa' }, 0]);
   });
 
   it('Cancel leaves no multipart upload open', async () => {
-    const source = await createVolume('phone', { '/big': new Uint8Array(9 * 1024 * 1024) });
+    const source = await createVolume('localVolume', { '/big': new Uint8Array(9 * 1024 * 1024) });
     const destination = await createVolume('bucket');
     destination.abortIncompleteWrites = jest.fn(async () => {});
     const { restartWithCommand } = await interruptTransfer({ source, destination, method: 'write' });
 
-    await restartWithCommand('cancel');
+    await restartWithCommand('cancelJob');
 
     expect(destination.abortIncompleteWrites).toHaveBeenCalledWith('/big');
   });
@@ -183,7 +183,7 @@ describe('after process death', () => {
     const { harness, destination, restartWithCommand } = await interruptOverwrite('rename', 2);
     harness.volumes = [];
     advanceDays(365);
-    await restartWithCommand('cancel');
+    await restartWithCommand('cancelJob');
     harness.volumes = [destination];
 
     await harness.restart();
@@ -195,7 +195,7 @@ describe('after process death', () => {
     const { harness, destination, restartWithCommand } = await interruptSecondFile();
     for (const [name, text] of harness.journalFiles) harness.journalFiles.set(name, text.slice(0, -10));
 
-    await restartWithCommand('resume');
+    await restartWithCommand('resumeJob');
 
     expect(await readTextTree(destination)).toEqual({ '/x/a': 'aa', '/x/b': 'bb' });
   });

@@ -28,12 +28,12 @@ afterEach(() => jest.useRealTimers());
 
 describe('an outage', () => {
   it('pauses a job that starts offline, which completes when the network returns', async () => {
-    const source = await createVolume('phone', { '/a': 'a' });
+    const source = await createVolume('localVolume', { '/a': 'a' });
     const destination = await createVolume('share');
     const harness = createJobHarness([source, destination]);
     harness.setOnline(false);
 
-    const jobId = harness.queue.enqueue(await createTransferRequest({ source, destination }));
+    const jobId = harness.queue.enqueueJob(await createTransferRequest({ source, destination }));
     expect(harness.getJob(jobId)).toMatchObject({ state: 'paused', pauseReason: 'offline' });
 
     harness.setOnline(true);
@@ -41,7 +41,7 @@ describe('an outage', () => {
   });
 
   it('does not pause a local job', async () => {
-    const volume = await createVolume('phone', { '/a': 'a' });
+    const volume = await createVolume('localVolume', { '/a': 'a' });
     const harness = createJobHarness([volume]);
     harness.setOnline(false);
 
@@ -54,7 +54,7 @@ describe('an outage', () => {
     const unreachableOnce = failCall(await createVolume('share'), 'write', 1, 'unreachable');
     const destination = failCall(unreachableOnce, 'test', 1, 'unreachable');
     const { harness, jobId } = await startTransferJob({
-      source: await createVolume('phone', { '/a': 'a' }),
+      source: await createVolume('localVolume', { '/a': 'a' }),
       destination,
     });
 
@@ -66,7 +66,7 @@ describe('an outage', () => {
   });
 
   it('sends no finished file twice', async () => {
-    const source = await createVolume('phone', { '/a': 'a', '/b': 'b', '/c': 'c' });
+    const source = await createVolume('localVolume', { '/a': 'a', '/b': 'b', '/c': 'c' });
     const { volume, getCalls } = recordCalls(await createVolume('share'));
     await startTransferJob({ source, destination: failCall(volume, 'write', 3, 'timeout') });
 
@@ -77,7 +77,7 @@ describe('an outage', () => {
 
   it('continues a download at the first missing byte', async () => {
     const source = await createVolume('bucket', { '/a': '0123456789' });
-    const destination = await createVolume('phone');
+    const destination = await createVolume('localVolume');
     const read = interruptFirstRead(source, 4);
     await startTransferJob({ source, destination });
 
@@ -89,7 +89,7 @@ describe('an outage', () => {
 
   it('restarts a download whose object changed between two ranges', async () => {
     const source = await createVolume('bucket', { '/a': '0123456789' });
-    const destination = await createVolume('phone');
+    const destination = await createVolume('localVolume');
     interruptFirstRead(source, 4, () => writeFileTree(source, { '/a': 'abcdefghij' }));
     await startTransferJob({ source, destination });
 
@@ -107,7 +107,7 @@ describe('an outage', () => {
       for (const partNumber of [1, 2, 3]) await args[2].runResumable(() => sendPart(partNumber));
       return proceed();
     });
-    await startTransferJob({ source: await createVolume('phone', { '/a': 'a' }), destination });
+    await startTransferJob({ source: await createVolume('localVolume', { '/a': 'a' }), destination });
 
     await jest.runAllTimersAsync();
 
@@ -120,7 +120,7 @@ describe('an outage', () => {
     ['versionedBucket', 'write'],
   ])('makes no second copy on a %s when the response to %s is lost', async (variant, method) => {
     const destination = interceptCall(await createVolume(variant), method, 1, dropResponse('timeout'));
-    await startTransferJob({ source: await createVolume('phone', { '/.x/a': 'a' }), destination });
+    await startTransferJob({ source: await createVolume('localVolume', { '/.x/a': 'a' }), destination });
 
     await jest.runAllTimersAsync();
 
@@ -141,26 +141,26 @@ describe('an outage', () => {
 
 describe('a pause by the user', () => {
   async function startPausedCopy(destination) {
-    const source = await createVolume('phone', { '/big': new Uint8Array(8 * MIB) });
+    const source = await createVolume('localVolume', { '/big': new Uint8Array(8 * MIB) });
     const { volume, reached, release } = blockCall(source, 'read');
     const { harness, jobId } = await startTransferJob({ source: volume, destination });
     await reached;
-    harness.queue.pause(jobId);
+    harness.queue.pauseJob(jobId);
     release();
     await jest.runAllTimersAsync();
     return { harness, jobId };
   }
 
   it('takes effect within one chunk', async () => {
-    const { harness, jobId } = await startPausedCopy(await createVolume('phone'));
+    const { harness, jobId } = await startPausedCopy(await createVolume('localVolume'));
 
     expect(harness.getJob(jobId)).toMatchObject({ state: 'paused', bytesDone: MIB, currentFileName: 'big' });
   });
 
   it('ends with Resume', async () => {
-    const { harness, jobId } = await startPausedCopy(await createVolume('phone'));
+    const { harness, jobId } = await startPausedCopy(await createVolume('localVolume'));
 
-    harness.queue.resume(jobId);
+    harness.queue.resumeJob(jobId);
     await jest.runAllTimersAsync();
 
     expect(harness.getJob(jobId)).toMatchObject({ state: 'done', bytesDone: 8 * MIB });
@@ -176,13 +176,13 @@ describe('a pause by the user', () => {
   });
 
   it('aborts a native upload, which restarts on Resume', async () => {
-    const source = await createVolume('phone', { '/big': new Uint8Array(8 * MIB) });
+    const source = await createVolume('localVolume', { '/big': new Uint8Array(8 * MIB) });
     const destination = interceptCall(
       await createVolume('share'),
       'write',
       1,
       async ({ args: [, , options] }) => {
-        harness.queue.pause(jobId);
+        harness.queue.pauseJob(jobId);
         options.onProgress(MIB);
         options.signal.throwIfAborted();
       },
@@ -190,7 +190,7 @@ describe('a pause by the user', () => {
     const { harness, jobId } = await startTransferJob({ source, destination });
     await jest.runAllTimersAsync();
 
-    harness.queue.resume(jobId);
+    harness.queue.resumeJob(jobId);
     await jest.runAllTimersAsync();
 
     expect(await destination.list('/')).toMatchObject([{ name: 'big', size: 8 * MIB }]);
@@ -207,16 +207,16 @@ describe('a pause by the user', () => {
         volume: source,
         reached,
         release,
-      } = blockCall(await createVolume('phone', { '/a': 'original' }), 'stat', 2);
-      const volumes = { source, destination: await createVolume('phone') };
+      } = blockCall(await createVolume('localVolume', { '/a': 'original' }), 'stat', 2);
+      const volumes = { source, destination: await createVolume('localVolume') };
       const { harness, jobId } = await startTransferJob({ op: 'move', ...volumes });
       await reached;
-      harness.queue.pause(jobId);
+      harness.queue.pauseJob(jobId);
       release();
       await jest.runAllTimersAsync();
       await writeFileTree(volumes[editedSide], { '/a': 'edited' });
 
-      harness.queue.resume(jobId);
+      harness.queue.resumeJob(jobId);
       await jest.runAllTimersAsync();
 
       expect(await readTextTree(source)).toEqual({ '/a': expectedContent });
@@ -224,16 +224,16 @@ describe('a pause by the user', () => {
   );
 
   it('lets an overwrite finish its two renames', async () => {
-    const source = await createVolume('phone', { '/a': 'new' });
+    const source = await createVolume('localVolume', { '/a': 'new' });
     const {
       volume: destination,
       reached,
       release,
-    } = blockCall(await createVolume('phone', { '/a': 'old' }), 'rename');
+    } = blockCall(await createVolume('localVolume', { '/a': 'old' }), 'rename');
     const { harness, jobId } = await startTransferJob({ source, destination, conflictPolicy: 'overwrite' });
     await reached;
 
-    harness.queue.pause(jobId);
+    harness.queue.pauseJob(jobId);
     release();
     await jest.runAllTimersAsync();
 
@@ -247,15 +247,15 @@ describe('a pause by the user', () => {
       release,
     } = blockCall(await createVolume('bucket'), 'createDirectory');
     const { harness, jobId } = await startTransferJob({
-      source: await createVolume('phone', { '/x/a': 'mine' }),
+      source: await createVolume('localVolume', { '/x/a': 'mine' }),
       destination,
     });
     await reached;
-    harness.queue.pause(jobId);
+    harness.queue.pauseJob(jobId);
     release();
     await writeFileTree(destination, { '/x/a': 'else' });
 
-    harness.queue.resume(jobId);
+    harness.queue.resumeJob(jobId);
     await jest.runAllTimersAsync();
 
     expect(await readTextTree(destination)).toEqual({ '/x/a': 'else', '/x/a (2)': 'mine' });

@@ -9,13 +9,13 @@ import { ReachabilityProbe } from './ReachabilityProbe';
 /** Decides whether one job may run. Its operation calls `waitUntilRunnable` before each request and chunk. */
 export class JobControl {
   readonly changes = new ChangeEmitter();
-  /** A job does nothing before its first `resume`. */
+  /** A job does nothing before its first `resumeJob`. */
   pauseReason: PauseReason | null = 'interrupted';
   /** The scheduler has let the job run. A pause takes this away, so a paused job blocks no other. */
   isAdmitted = false;
   private pauseController = new AbortController();
   private readonly abortController = new AbortController();
-  private readonly probe = new ReachabilityProbe(() => this.resume());
+  private readonly probe = new ReachabilityProbe(() => this.resumeJob());
   private readonly yieldWhenDue = createSharedTimeSlicer();
   private criticalSectionCount = 0;
 
@@ -40,26 +40,26 @@ export class JobControl {
     this.changes.emit();
   }
 
-  pause(reason: PauseReason): void {
+  pauseJob(reason: PauseReason): void {
     this.isAdmitted = false;
     this.pauseController.abort();
     this.pauseController = new AbortController();
     this.setPauseReason(reason);
   }
 
-  resume(): void {
+  resumeJob(): void {
     this.setPauseReason(this.isOffline() ? 'offline' : null);
   }
 
-  cancel(): void {
+  cancelJob(): void {
     this.probe.stop();
     this.abortController.abort();
     this.changes.emit();
   }
 
   handleNetworkChange(): void {
-    if (this.isWaitingForConnection) this.resume();
-    else if (this.pauseReason === null && this.isOffline()) this.pause('offline');
+    if (this.isWaitingForConnection) this.resumeJob();
+    else if (this.pauseReason === null && this.isOffline()) this.pauseJob('offline');
   }
 
   /** Also lets touches and rendering run when a time slice has elapsed. Rejects once the job is cancelled. */
@@ -100,7 +100,7 @@ export class JobControl {
     if (!isConnectivityError(error)) throw error;
     if (this.pauseReason !== null) return;
 
-    this.pause(this.isOffline() ? 'offline' : 'unreachable');
+    this.pauseJob(this.isOffline() ? 'offline' : 'unreachable');
     if (this.pauseReason === 'unreachable' && !this.signal.aborted) this.probe.start(provider);
   }
 

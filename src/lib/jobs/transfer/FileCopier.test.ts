@@ -23,7 +23,7 @@ async function readVersions(volume) {
 describe('versions of one key', () => {
   it.each(
     CONFLICT_POLICIES.flatMap((policy) => [
-      ['phone', policy],
+      ['localVolume', policy],
       ['bucket', policy],
     ]),
   )('are all copied to a %s under %s, and the newest keeps the name', async (variant, conflictPolicy) => {
@@ -36,7 +36,7 @@ describe('versions of one key', () => {
 
   it('gives the name to the newest in whichever order they were selected', async () => {
     const source = await createBucketWithVersions();
-    const destination = await createVolume('phone');
+    const destination = await createVolume('localVolume');
 
     await runCopyJob({ source, destination, sources: (await source.list('/x')).reverse() });
 
@@ -78,7 +78,7 @@ describe('versions of one key', () => {
 
   it('do not overwrite the newest when an older one is tried again', async () => {
     const source = await createBucketWithVersions();
-    const destination = failCall(await createVolume('phone'), 'write', 2, 'io');
+    const destination = failCall(await createVolume('localVolume'), 'write', 2, 'io');
     const { harness, job } = await runMoveJob({ source, destination, conflictPolicy: 'overwrite' });
 
     await harness.retryJob(job.id);
@@ -88,7 +88,7 @@ describe('versions of one key', () => {
 
   it('stay at the source of a move when they are excluded', async () => {
     const source = await createBucketWithVersions();
-    const destination = await createVolume('phone');
+    const destination = await createVolume('localVolume');
 
     await runMoveJob({ source, destination, excludesOlderVersions: true });
 
@@ -97,7 +97,7 @@ describe('versions of one key', () => {
 
   it('stay excluded when a move is tried again after the newest has been moved', async () => {
     const source = failCall(await createBucketWithVersions(), 'delete', 2, 'serverError');
-    const destination = await createVolume('phone');
+    const destination = await createVolume('localVolume');
     const { harness, job } = await runMoveJob({ source, destination, excludesOlderVersions: true });
 
     await harness.retryJob(job.id);
@@ -108,7 +108,7 @@ describe('versions of one key', () => {
   it('stay at the source of a move when their copy failed', async () => {
     const source = await createBucketWithVersions();
 
-    await runMoveJob({ source, destination: failCall(await createVolume('phone'), 'write', 2, 'io') });
+    await runMoveJob({ source, destination: failCall(await createVolume('localVolume'), 'write', 2, 'io') });
 
     expect(await readVersions(source)).toEqual(['v2']);
   });
@@ -117,7 +117,7 @@ describe('versions of one key', () => {
     const source = await createBucketWithVersions();
     const [, middleVersion] = await source.list('/x');
 
-    await runMoveJob({ source, destination: await createVolume('phone'), sources: [middleVersion] });
+    await runMoveJob({ source, destination: await createVolume('localVolume'), sources: [middleVersion] });
 
     expect(await readVersions(source)).toEqual(['v3', 'v1']);
   });

@@ -21,7 +21,7 @@ async function simulateUpload(variant) {
     return limitConnections(() => delay(REQUEST_DURATION_MS).then(() => proceed()));
   });
   const { harness, jobId } = await startTransferJob({
-    source: await createVolume('phone', ...trees),
+    source: await createVolume('localVolume', ...trees),
     destination,
   });
   await jest.runAllTimersAsync();
@@ -56,7 +56,7 @@ describe('an upload of small files', () => {
     });
 
     await runCopyJob({
-      source: await createVolume('phone', createNumberedFiles('/x/', fileCount)),
+      source: await createVolume('localVolume', createNumberedFiles('/x/', fileCount)),
       destination,
     });
 

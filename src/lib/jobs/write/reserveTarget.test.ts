@@ -7,7 +7,7 @@ import { createVolume, VOLUME_VARIANTS } from '../../../../test/support/volumeVa
 import { CONFLICT_POLICIES } from '../JobRequest';
 
 async function copyToInternalStorage(sourceTree, destinationTree, conflictPolicy) {
-  const destination = await createVolume('phone', destinationTree);
+  const destination = await createVolume('localVolume', destinationTree);
   const { job } = await runCopyJob({
     source: await createVolume('bucket', sourceTree),
     destination,
@@ -18,7 +18,7 @@ async function copyToInternalStorage(sourceTree, destinationTree, conflictPolicy
 
 describe('name conflicts', () => {
   it.each(VOLUME_VARIANTS)('overwrites a longer file exactly on a %s', async (variant) => {
-    const source = await createVolume('phone', { '/a': '000' });
+    const source = await createVolume('localVolume', { '/a': '000' });
     const destination = await createVolume(variant, { '/a': '12345' });
 
     await runCopyJob({ source, destination, conflictPolicy: 'overwrite' });
@@ -111,7 +111,7 @@ describe('name conflicts', () => {
   });
 
   it('keeps both when a file is copied onto itself with overwrite', async () => {
-    const volume = await createVolume('phone', { '/a.txt': 'a' });
+    const volume = await createVolume('localVolume', { '/a.txt': 'a' });
 
     await runCopyJob({ source: volume, destination: volume, conflictPolicy: 'overwrite' });
 
@@ -120,7 +120,7 @@ describe('name conflicts', () => {
 
   it('does not merge a directory into the directory that holds it', async () => {
     const tree = { '/a/a/f': 'outer', '/a/a/a/f': 'inner' };
-    const volume = await createVolume('phone', tree);
+    const volume = await createVolume('localVolume', tree);
 
     await runCopyJob({ source: volume, destination: volume, paths: ['/a/a'], conflictPolicy: 'overwrite' });
 
@@ -128,14 +128,14 @@ describe('name conflicts', () => {
   });
 
   it('keeps both when another app takes the name during the write', async () => {
-    const volume = await createVolume('phone');
+    const volume = await createVolume('localVolume');
     const destination = interceptCall(volume, 'write', 1, async (call) => {
       await writeFileTree(volume, { '/a': 'other' });
       return call.proceed();
     });
 
     await runCopyJob({
-      source: await createVolume('phone', { '/a': 'mine!' }),
+      source: await createVolume('localVolume', { '/a': 'mine!' }),
       destination,
       conflictPolicy: 'overwrite',
     });
@@ -148,7 +148,7 @@ describe('name conflicts', () => {
     ['overwrite', { '/.git/.env': 'new' }],
     ['keepBoth', { '/.git/.env': 'old', '/.git (2)/.env': 'new' }],
   ])('applies %s to dot files that the server does not list', async (conflictPolicy, expectedTree) => {
-    const source = await createVolume('phone', { '/.git/.env': 'new' });
+    const source = await createVolume('localVolume', { '/.git/.env': 'new' });
     const volume = await createVolume('share', { '/.git/.env': 'old' });
 
     await runCopyJob({ source, destination: omitDotFiles(volume), conflictPolicy });

@@ -15,10 +15,10 @@ function writeBeforeCall(volume, method, tree) {
 /** Pauses the job at `blockedCall`, runs `action`, and then lets the job finish. */
 async function runDuringPause({ queue }, jobId, blockedCall, action) {
   await blockedCall.reached;
-  queue.pause(jobId);
+  queue.pauseJob(jobId);
   blockedCall.release();
   await action();
-  queue.resume(jobId);
+  queue.resumeJob(jobId);
   await queue.waitUntilFinished(jobId);
 }
 
@@ -32,7 +32,7 @@ describe.each(['bucket', 'versionedBucket'])(
       async (otherContent) => {
         const destination = writeBeforeCall(await createVolume(variant), 'write', { '/a': otherContent });
 
-        await runMoveJob({ source: await createVolume('phone', { '/a': 'mine' }), destination });
+        await runMoveJob({ source: await createVolume('localVolume', { '/a': 'mine' }), destination });
 
         expect(await readTextTree(destination)).toEqual({ '/a': otherContent, '/a (2)': 'mine' });
       },
@@ -48,11 +48,11 @@ describe.each(['bucket', 'versionedBucket'])(
     });
 
     it('is not removed by undo when the job has skipped its name', async () => {
-      const source = await createVolume('phone', { '/.env': 'mine' });
+      const source = await createVolume('localVolume', { '/.env': 'mine' });
       const destination = writeBeforeCall(await createVolume(variant), 'write', { '/.env': 'else' });
       const { harness, job } = await runCopyJob({ source, destination, conflictPolicy: 'skip' });
 
-      await harness.queue.undo(job.id);
+      await harness.queue.undoJob(job.id);
 
       expect(await readTextTree(destination)).toEqual({ '/.env': 'else' });
     });
@@ -64,17 +64,17 @@ describe('a PUT that the HTTP client repeats after a lost response', () => {
     const { provider, interceptRequests } = await createFakeBucket();
     interceptRequests(dropFirstResponse(({ method }) => method === 'PUT'));
 
-    await runCopyJob({ source: await createVolume('phone', { '/a': 'a' }), destination: provider });
+    await runCopyJob({ source: await createVolume('localVolume', { '/a': 'a' }), destination: provider });
 
     expect(await provider.list('/')).toMatchObject([{ name: 'a' }]);
   });
 });
 
-describe.each(['phone', 'share', 'bucket'])('an overwrite on a %s', (variant) => {
+describe.each(['localVolume', 'share', 'bucket'])('an overwrite on a %s', (variant) => {
   async function overwriteAfterPause(changeDestination) {
     const destination = await createVolume(variant, { '/a': 'old' });
     // The scan of `/x` comes after the listing of the destination.
-    const blockedCall = blockCall(await createVolume('phone', { '/a': 'new', '/x': null }), 'list');
+    const blockedCall = blockCall(await createVolume('localVolume', { '/a': 'new', '/x': null }), 'list');
     const transfer = {
       source: blockedCall.volume,
       destination,
@@ -103,7 +103,7 @@ describe.each(['phone', 'share', 'bucket'])('an overwrite on a %s', (variant) =>
     ['keeps a file edited since', { '/a': 'edited' }, { '/a': 'edited', '/a (2)': 'new' }],
   ])('%s when it is tried again a day later', async (_, change, expectedTree) => {
     jest.useFakeTimers();
-    const source = await createVolume('phone', { '/a': 'new' });
+    const source = await createVolume('localVolume', { '/a': 'new' });
     const destination = failCall(await createVolume(variant, { '/a': 'old' }), 'write', 1, 'io');
     const { harness, job } = await runCopyJob({ source, destination, conflictPolicy: 'overwrite' });
     advanceDays(1);
@@ -117,14 +117,14 @@ describe.each(['phone', 'share', 'bucket'])('an overwrite on a %s', (variant) =>
 
 describe('the copy that an earlier run of a move has committed', () => {
   it('is written again when it is deleted during a pause after the listing', async () => {
-    const source = failCall(await createVolume('phone', { '/a': 'a' }), 'delete', 1, 'io');
-    const destination = await createVolume('phone');
+    const source = failCall(await createVolume('localVolume', { '/a': 'a' }), 'delete', 1, 'io');
+    const destination = await createVolume('localVolume');
     const { harness, job } = await runMoveJob({ source, destination });
     destination.getUsage = async () => ({ freeBytes: 100, totalBytes: 100 });
     const blockedCall = blockCall(destination, 'getUsage');
     harness.volumes = [source, blockedCall.volume];
 
-    await runDuringPause(harness, harness.queue.retry(job.id), blockedCall, async () =>
+    await runDuringPause(harness, harness.queue.retryJob(job.id), blockedCall, async () =>
       destination.delete(await getItem(destination, '/a')),
     );
 

@@ -15,7 +15,7 @@ export interface FileUploadResponse {
 }
 
 /**
- * The device's HTTP stack. Each method resolves for any HTTP status and rejects when no reply arrives. A failure
+ * The device's HTTP stack. Each method resolves for any HTTP status and rejects when no response is received. A failure
  * of the local file is a `VolumeError`; any other error counts as a network failure.
  */
 export interface HttpTransport {

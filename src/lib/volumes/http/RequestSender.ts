@@ -97,7 +97,7 @@ function getServerCopyTimeoutMs({ serverCopyByteCount = 0 }: HttpRequest): numbe
 }
 
 function createAxiosInstance(transport: HttpTransport): Axios {
-  // axios drops `withCredentials` on the phone, and OkHttp would follow a redirected PUT with a GET.
+  // axios drops `withCredentials` on Android, and OkHttp would follow a redirected PUT with a GET.
   async function fetchWithoutCookies(url: string, init: ObservedRequestInit): Promise<ResponseBody> {
     const { method, headers, body, signal, onResponse } = init;
     const response = await transport.fetch(url, {

@@ -16,7 +16,7 @@ export class SpoolFile {
 
   constructor(private readonly cacheVolume: VolumeProvider) {}
 
-  /** The caller must call `delete` afterwards, also when this rejects. */
+  /** The caller must call `delete` afterward, also when this rejects. */
   async write(content: FileContent, signal: AbortSignal | undefined): Promise<void> {
     await this.prepareDirectory();
     await this.cacheVolume.write(this.path, content, { signal });

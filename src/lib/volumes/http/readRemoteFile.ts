@@ -18,11 +18,11 @@ export interface RemoteFile {
   sendGet(options: RequestOptions): Promise<HttpResponse>;
 }
 
-/** Null stands for a response that does not hold the stored bytes of the requested range. */
+/** Null represents a response that does not hold the stored bytes of the requested range. */
 type RangeResult = { bytes: Uint8Array; revision: string } | null;
 
 /**
- * Implements `VolumeProvider.read` with bounded range requests, because the phone's fetch has no backpressure.
+ * Implements `VolumeProvider.read` with bounded range requests, because Android's fetch has no backpressure.
  * When fetch would decode the file, or the server ignores Range, the file is downloaded natively instead.
  */
 export async function* readRemoteFile(
@@ -68,7 +68,7 @@ async function fetchRange(
   const byteCount = range.end - range.start;
   const isWholeFile = byteCount === item.size;
 
-  // The phone's fetch removes Content-Encoding and Content-Length from a response that it decodes. Some servers
+  // Android's fetch removes Content-Encoding and Content-Length from a response that it decodes. Some servers
   // answer a range with status 200, so Content-Range decides.
   function hasStoredBytes({ headers }: ResponseHead): boolean {
     const isRequestedRange =

@@ -5,7 +5,7 @@ import { createErrorResponse } from '../../../../test/fakes/http/FakeS3Server';
 import { createXmlResponse } from '../../../../test/fakes/http/responses';
 import { readTextTree } from '../../../../test/support/volumes';
 
-async function createProviderAnswering(xml: string) {
+async function createProviderWithResponse(xml: string) {
   const { provider, interceptRequests } = await createFakeBucket();
   interceptRequests(() => createXmlResponse(xml));
   return provider;
@@ -57,7 +57,7 @@ it.each([
 );
 
 it('leaves keys undecoded when the server ignores encoding-type', async () => {
-  const provider = await createProviderAnswering(
+  const provider = await createProviderWithResponse(
     formatVersionListing('<Version><Key>a+%20&#39;</Key></Version>'),
   );
 
@@ -65,7 +65,7 @@ it('leaves keys undecoded when the server ignores encoding-type', async () => {
 });
 
 it('hides a key whose delete marker is listed after its versions', async () => {
-  const provider = await createProviderAnswering(
+  const provider = await createProviderWithResponse(
     formatVersionListing(
       '<Version><Key>a</Key><IsLatest>false</IsLatest></Version>' +
         '<DeleteMarker><Key>a</Key><IsLatest>true</IsLatest></DeleteMarker>',
@@ -81,7 +81,7 @@ it.each([
   ['repeats a page', formatVersionListing('<IsTruncated>true</IsTruncated><NextKeyMarker>a</NextKeyMarker>')],
   ['holds a key outside the prefix', formatVersionListing('<Version><Key>other/a</Key></Version>')],
 ])('rejects a listing that %s', async (_description, xml) => {
-  const provider = await createProviderAnswering(xml);
+  const provider = await createProviderWithResponse(xml);
 
   await expectVolumeError(provider.list('/docs'), 'invalidResponse');
 });

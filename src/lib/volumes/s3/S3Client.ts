@@ -34,7 +34,7 @@ const MAX_CORRECTION_COUNT = 2;
 /** Servers tolerate 15 minutes. */
 const MAX_CLOCK_SKEW_MS = 5 * 60_000;
 
-/** Sends signed requests to one bucket, and learns its addressing, region and clock from the replies. */
+/** Sends signed requests to one bucket, and learns its addressing, region and clock from the responses. */
 export class S3Client {
   readonly bucket: string;
   /** False once the server has answered `If-None-Match` with NotImplemented. */

@@ -69,7 +69,7 @@ export async function abortUploadsOfKey(client: S3Client, key: string, options?:
   }
 }
 
-/** `resultName` is the root element of a reply that holds the etag in its body. */
+/** `resultName` is the root element of a response that holds the etag in its body. */
 export function readRevision(response: HttpResponse, resultName?: string): ObjectRevision & { etag: string } {
   const etag = resultName ? getText(parseResult(response, resultName), 'ETag') : response.headers.etag;
   // A captive portal answers any request with status 200.
@@ -125,7 +125,7 @@ async function completeUpload(
     });
   } catch (error) {
     if (!hasVolumeErrorCode(error, 'notFound', 'alreadyExists')) throw error;
-    // Either is also the answer when an earlier attempt succeeded and its reply was lost.
+    // Either is also the answer when an earlier attempt succeeded and its response was lost.
     const revision = readRevision(await client.send('HEAD', key, { signal }));
     if (unquoteEtag(revision.etag) !== computeMultipartEtag(parts)) throw error;
     return revision;

@@ -20,7 +20,7 @@ export interface ListingPage {
   isLast: boolean;
 }
 
-/** A ListObjectVersions reply or, when `hasVersions` is false, a ListObjectsV2 reply. */
+/** A ListObjectVersions response or, when `hasVersions` is false, a ListObjectsV2 response. */
 export interface ListingDocument {
   xml: string;
   hasVersions: boolean;

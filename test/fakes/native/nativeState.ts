@@ -12,7 +12,7 @@ export const CARD_PATH = `/storage/${CARD_UUID}`;
 
 function createInitialState(rootDirectory: string) {
   return {
-    /** The real directory that stands for the device's `/`. */
+    /** The real directory that represents the device's `/`. */
     rootDirectory,
     apiLevel: 36,
     hasStoragePermission: true,
@@ -32,11 +32,11 @@ function createInitialState(rootDirectory: string) {
 }
 
 /** The storage state behind every native double. Tests read and assign its fields. */
-export const fakeDevice = createInitialState('');
+export const nativeState = createInitialState('');
 
 /** Starts an empty Android 16 device with All files access in `rootDirectory`, which the caller removes. */
-export function resetFakeDevice(rootDirectory: string) {
-  Object.assign(fakeDevice, createInitialState(rootDirectory));
+export function resetNativeState(rootDirectory: string) {
+  Object.assign(nativeState, createInitialState(rootDirectory));
   clearNameIndexes();
   for (const devicePath of [INTERNAL_STORAGE_PATH, FILES_PATH, CACHE_PATH, '/proc/self']) {
     fs.mkdirSync(getHostPath(devicePath), { recursive: true });
@@ -51,11 +51,11 @@ export function normalizePath(devicePath: string) {
 
 /** The real path of a path on the device. Shared storage ignores case. */
 export function getHostPath(devicePath: string) {
-  if (!fakeDevice.rootDirectory) throw new Error('Call resetFakeDevice(rootDirectory) first');
+  if (!nativeState.rootDirectory) throw new Error('Call resetNativeState(rootDirectory) first');
   const normalizedPath = normalizePath(devicePath);
   return isSharedStorage(normalizedPath)
-    ? resolveIgnoringCase(fakeDevice.rootDirectory, normalizedPath)
-    : fakeDevice.rootDirectory + normalizedPath;
+    ? resolveIgnoringCase(nativeState.rootDirectory, normalizedPath)
+    : nativeState.rootDirectory + normalizedPath;
 }
 
 export function isSharedStorage(devicePath: string) {
