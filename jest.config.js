@@ -5,6 +5,7 @@ const SEPARATE_SUITE_PATTERNS = ['/node_modules/', '<rootDir>/test/(e2e|servers|
 
 module.exports = {
   passWithNoTests: false,
+  maxWorkers: '100%',
   // The first test of a file includes the time to transform React Native when the cache is cold.
   testTimeout: 180_000,
   projects: [
