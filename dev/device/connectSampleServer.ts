@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand';
 
-import { delay } from '@/lib/async/delay';
+import { waitForDuration } from '@/lib/async/waitForDuration';
 import type { SecretReader } from '@/lib/connections/Connection';
 import { VolumeError } from '@/lib/volumes/VolumeError';
 import type { VolumeProvider } from '@/lib/volumes/VolumeProvider';
@@ -28,6 +28,6 @@ export function connectSampleServer(
     const secret = await readSecret();
     if (secret !== expectedSecret)
       throw new VolumeError(secret === null ? 'secretMissing' : 'accessDenied', message);
-    if (remoteLatencyMs > 0) await delay(remoteLatencyMs);
+    if (remoteLatencyMs > 0) await waitForDuration(remoteLatencyMs);
   });
 }

@@ -2,7 +2,7 @@ import { AppState, PermissionsAndroid } from 'react-native';
 import BackgroundActions from 'react-native-background-actions';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { delay } from '@/lib/async/delay';
+import { waitForDuration } from '@/lib/async/waitForDuration';
 import { waitWithTimeout } from '@/lib/async/waitWithTimeout';
 import type { BackgroundService, ProgressNotification } from '@/lib/device/BackgroundService';
 
@@ -48,7 +48,7 @@ export function createBackgroundService(engine: EngineUsage): BackgroundService 
     while (requestedNotification) {
       const outcome = await runForegroundService(postUpdatesUntilStopped);
       // Android 12 and later refuse a start while the app is in the background.
-      await (outcome === 'refused' ? waitForAppState('active') : delay(RESTART_DELAY_MS));
+      await (outcome === 'refused' ? waitForAppState('active') : waitForDuration(RESTART_DELAY_MS));
     }
     isSupervising = false;
   }
@@ -61,7 +61,7 @@ export function createBackgroundService(engine: EngineUsage): BackgroundService 
       if (Date.now() - startedAt >= PERMISSION_PROMPT_DELAY_MS) requestPermissionOnce().catch(logFailure);
       await updateNotification(requestedNotification).catch(logFailure);
       await screenWakeLock.setHeld(isEngineBusy()).catch(logFailure);
-      await delay(UPDATE_INTERVAL_MS);
+      await waitForDuration(UPDATE_INTERVAL_MS);
     }
     await screenWakeLock.setHeld(false).catch(logFailure);
   }

@@ -26,7 +26,7 @@ async function writePartialFile(call: ProviderCall, volume: VolumeProvider) {
 }
 
 async function killProcessAfterCall(call: ProviderCall, _: VolumeProvider, harness: JobHarness) {
-  await Promise.allSettled([call.proceed()]);
+  await Promise.allSettled([call.callOriginal()]);
   harness.killProcess();
   return waitForever();
 }
@@ -65,7 +65,7 @@ export const FAULT_KINDS = {
     appliesTo: isAnyCall,
     injectFault(call, _, harness) {
       for (const { id } of harness.queue.getJobs()) harness.queue.cancelJob(id);
-      return call.proceed();
+      return call.callOriginal();
     },
   },
   deathDuringCall: {
@@ -99,13 +99,13 @@ export class FaultInjector {
 
   wrapVolume(volume: VolumeProvider) {
     return interceptCalls(volume, (call) => {
-      if (!this.isArmed) return call.proceed();
+      if (!this.isArmed) return call.callOriginal();
       if (volume.traits.requiresNetwork && !this.harness.isOnline) throw createInjectedError('offline');
 
       const site = { method: call.method, volume };
       const callIndex = this.callSites.push(site) - 1;
       const faultKind: FaultKind = callIndex === this.fault?.callIndex && FAULT_KINDS[this.fault.kind];
-      if (!faultKind || !faultKind.appliesTo(site)) return call.proceed();
+      if (!faultKind || !faultKind.appliesTo(site)) return call.callOriginal();
       this.hasInjected = true;
       return faultKind.injectFault(call, volume, this.harness);
     });

@@ -13,6 +13,7 @@ export async function captureScreen(app: PreviewApp, name: string, expectedText:
   await expect(app.getText(expectedText)).toBeVisible();
   const { fontScale } = test.info().project.metadata;
   if (fontScale) await applyFontScale(app.page, fontScale);
+  await app.page.addStyleTag({ content: '.preview-handle { display: none }' });
 
   for (const colorScheme of ['dark', 'light'] as const) {
     await app.page.emulateMedia({ colorScheme });

@@ -6,7 +6,7 @@ export interface ProviderCall {
   path: string;
   args: unknown[];
   /** Calls the real provider, with other arguments if given. A stream is collected into an array. */
-  proceed(...args: unknown[]): Promise<unknown>;
+  callOriginal(...args: unknown[]): Promise<unknown>;
 }
 
 export type Interceptor = (call: ProviderCall) => Promise<unknown>;
@@ -17,14 +17,14 @@ const SYNCHRONOUS_METHODS = ['getLocalUri'];
 /** Routes every asynchronous call of `provider` through `intercept`. */
 export function interceptCalls(provider: VolumeProvider, intercept: Interceptor): VolumeProvider {
   function callMethod(method: string, args: unknown[]) {
-    async function proceed(...otherArgs: unknown[]) {
+    async function callOriginal(...otherArgs: unknown[]) {
       const result = provider[method](...(otherArgs.length > 0 ? otherArgs : args));
       if (!STREAM_METHODS.includes(method)) return result;
       const values = [];
       for await (const value of result) values.push(value);
       return values;
     }
-    return intercept({ method, path: args[0]?.path ?? args[0], args, proceed });
+    return intercept({ method, path: args[0]?.path ?? args[0], args, callOriginal });
   }
 
   return new Proxy(provider, {
@@ -48,6 +48,6 @@ export function interceptCall(
   let callCount = 0;
   return interceptCalls(provider, (call) => {
     if (call.method === method) callCount += 1;
-    return call.method === method && callCount === callNumber ? intercept(call) : call.proceed();
+    return call.method === method && callCount === callNumber ? intercept(call) : call.callOriginal();
   });
 }

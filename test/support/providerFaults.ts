@@ -19,23 +19,23 @@ export function failCall(
 
 export function failEveryCall(provider: VolumeProvider, method: string, code: VolumeErrorCode) {
   return interceptCalls(provider, (call) =>
-    call.method === method ? Promise.reject(createInjectedError(code)) : call.proceed(),
+    call.method === method ? Promise.reject(createInjectedError(code)) : call.callOriginal(),
   );
 }
 
 /** Stores the first half of a `write` call's content, and reports success. */
-export async function writeFirstHalf({ args: [path, content], proceed }: ProviderCall) {
+export async function writeFirstHalf({ args: [path, content], callOriginal }: ProviderCall) {
   const bytes = await collectBytes(content.chunks);
-  return proceed(path, createByteContent(bytes.subarray(0, Math.floor(bytes.length / 2))));
+  return callOriginal(path, createByteContent(bytes.subarray(0, Math.floor(bytes.length / 2))));
 }
 
 export function truncateWrites(provider: VolumeProvider) {
   return interceptCalls(provider, (call) =>
-    call.method === 'write' ? writeFirstHalf(call) : call.proceed(),
+    call.method === 'write' ? writeFirstHalf(call) : call.callOriginal(),
   );
 }
 
-/** Holds one call before it runs. `reached` resolves when it is made, and `release` lets it proceed. */
+/** Holds one call before it runs. `reached` resolves when it is made, and `release` lets it callOriginal. */
 export function blockCall(provider: VolumeProvider, method: string, callNumber = 1) {
   let markReached: () => void;
   let release: () => void;
@@ -44,7 +44,7 @@ export function blockCall(provider: VolumeProvider, method: string, callNumber =
   const volume = interceptCall(provider, method, callNumber, async (call) => {
     markReached();
     await released;
-    return call.proceed();
+    return call.callOriginal();
   });
   return { volume, reached, release };
 }
@@ -53,19 +53,19 @@ export function recordCalls(provider: VolumeProvider) {
   const calls: ProviderCall[] = [];
   const volume = interceptCalls(provider, (call) => {
     calls.push(call);
-    return call.proceed();
+    return call.callOriginal();
   });
   return { volume, getCalls: (method: string) => calls.filter((call) => call.method === method) };
 }
 
 /** Lists as nginx does. */
 export function omitDotFiles(provider: VolumeProvider) {
-  return interceptCalls(provider, async ({ method, proceed }) =>
-    method === 'list' ? (await proceed()).filter(({ name }) => !name.startsWith('.')) : proceed(),
+  return interceptCalls(provider, async ({ method, callOriginal }) =>
+    method === 'list' ? (await callOriginal()).filter(({ name }) => !name.startsWith('.')) : callOriginal(),
   );
 }
 
 /** The call takes effect and then fails with `code`. */
 export function dropResponse(code: VolumeErrorCode): Interceptor {
-  return (call) => call.proceed().then(() => Promise.reject(createInjectedError(code)));
+  return (call) => call.callOriginal().then(() => Promise.reject(createInjectedError(code)));
 }

@@ -1,4 +1,4 @@
-import { delay } from '@/lib/async/delay';
+import { waitForDuration } from '@/lib/async/waitForDuration';
 
 import { runScan, SNAPSHOT_INTERVAL_MS } from './runScan';
 import { VolumeError } from './VolumeError';
@@ -22,7 +22,7 @@ describe('runScan', () => {
     async function scanForTwoAndAHalfIntervals({ reportStep }) {
       for (let stepIndex = 0; stepIndex < 50; stepIndex += 1) {
         await reportStep();
-        await delay(SNAPSHOT_INTERVAL_MS / 20);
+        await waitForDuration(SNAPSHOT_INTERVAL_MS / 20);
       }
     }
 

@@ -5,7 +5,7 @@ import { get } from 'node:http';
 import { type AddressInfo, createServer, type Server } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { setTimeout as delay } from 'node:timers/promises';
+import { setTimeout as waitForDuration } from 'node:timers/promises';
 
 import { findProgram } from '../../support/findProgram';
 
@@ -57,15 +57,15 @@ export async function createServerDirectory(serverName: string) {
 export async function startServerProcess(command: ServerCommand) {
   let child: ChildProcess | undefined;
 
-  async function kill() {
+  async function killServer() {
     if (!isRunning(child)) return;
     // The negative pid addresses the server's own process group, which includes its workers.
     process.kill(-child.pid, 'SIGKILL');
     await once(child, 'close');
   }
 
-  async function restart() {
-    await kill();
+  async function restartServer() {
+    await killServer();
     // The server gets no inherited settings, such as a proxy or the developer's own credentials.
     const env = { PATH: process.env.PATH, HOME: command.directory, ...command.env };
     const args = ['-c', WATCHDOG_SCRIPT, 'sh', findProgram(command.program), ...command.args];
@@ -73,19 +73,19 @@ export async function startServerProcess(command: ServerCommand) {
     await waitUntilReady(child, command);
   }
 
-  async function stop() {
-    await kill();
+  async function stopServer() {
+    await killServer();
     await rm(command.directory, { recursive: true, force: true });
   }
 
   try {
-    await restart();
+    await restartServer();
     await command.setUp?.();
   } catch (error) {
-    await stop();
+    await stopServer();
     throw error;
   }
-  return { kill, restart, stop };
+  return { kill: killServer, restart: restartServer, stop: stopServer };
 }
 
 function isRunning(child: ChildProcess | undefined) {
@@ -101,7 +101,7 @@ async function waitUntilReady(child: ChildProcess, { program, readyUrl }: Server
   while (!(await isResponding(readyUrl))) {
     if (!isRunning(child) || Date.now() > deadline)
       throw new Error(`${program} did not start:\n${recentOutput}`);
-    await delay(POLL_INTERVAL_MS);
+    await waitForDuration(POLL_INTERVAL_MS);
   }
 }
 

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import http, { type IncomingMessage, type ServerResponse } from 'node:http';
 import { pipeline } from 'node:stream/promises';
-import { setTimeout as delay } from 'node:timers/promises';
+import { setTimeout as waitForDuration } from 'node:timers/promises';
 
 import { listenOnLoopback, LOOPBACK_HOST } from './serverProcess';
 
@@ -27,7 +27,7 @@ export async function startProxy(serverEndpoint: string, chooseAction: ActionCho
 
   async function handleRequest(request: IncomingMessage, response: ServerResponse) {
     const action = (await chooseAction(request)) ?? {};
-    if (action.delayMs) await delay(action.delayMs);
+    if (action.delayMs) await waitForDuration(action.delayMs);
     if (action.response) {
       await once(request.resume(), 'end');
       response.writeHead(action.response.status, action.response.headers).end();
@@ -49,12 +49,12 @@ export async function startProxy(serverEndpoint: string, chooseAction: ActionCho
   });
   const port = await listenOnLoopback(server);
 
-  async function stop() {
+  async function stopProxy() {
     agent.destroy();
     server.closeAllConnections();
     await once(server.close(), 'close');
   }
-  return { endpoint: `http://${LOOPBACK_HOST}:${port}`, stop };
+  return { endpoint: `http://${LOOPBACK_HOST}:${port}`, stop: stopProxy };
 }
 
 /** Passes on at most `maxByteCount` bytes, and never the end of the body. */

@@ -135,7 +135,7 @@ describe('generated entry names and links', () => {
     ['a.zip', 'share', createZip],
     ['a.tar', 'localVolume', createTar],
     ['a.tar', 'bucket', createTar],
-  ])('in %s never cause a write outside the target on a %s', async (archiveName, variant, createArchive) => {
+  ])('in %s never cause a write outside the target (%s)', async (archiveName, variant, createArchive) => {
     const property = fc.asyncProperty(fc.array(entryArbitrary, { minLength: 1 }), async (entries) => {
       const { volume, getCalls } = recordCalls(await createVolume(variant, { '/parent/a': 'original' }));
       const options = { destination: volume, destinationPath: '/parent' };

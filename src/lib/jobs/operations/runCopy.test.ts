@@ -91,7 +91,7 @@ describe('copy', () => {
     const source = interceptCalls(
       await createVolume('localVolume', { '/x/locked/a': 'a', '/x/b': 'b' }),
       (call) =>
-        call.path === '/x/locked' ? Promise.reject(createInjectedError('accessDenied')) : call.proceed(),
+        call.path === '/x/locked' ? Promise.reject(createInjectedError('accessDenied')) : call.callOriginal(),
     );
     const destination = await createVolume('localVolume');
 
@@ -105,7 +105,7 @@ describe('copy', () => {
     const volume = await createVolume('localVolume', { '/a.txt': 'old' });
     const source = interceptCall(volume, 'read', 1, async (call) => {
       await writeFileTree(volume, { '/a.txt': 'much newer' });
-      return call.proceed();
+      return call.callOriginal();
     });
     const destination = await createVolume('localVolume');
 

@@ -56,16 +56,16 @@ describe('move', () => {
       await createVolume('localVolume', { '/1': '1', '/2': '2' }),
       'delete',
       1,
-      (call) => call.proceed().then(markFirstFileMoved),
+      (call) => call.callOriginal().then(markFirstFileMoved),
     );
     let isRemoved = false;
     const card = interceptCalls(await createVolume('localVolume'), (call) =>
-      isRemoved ? Promise.reject(createInjectedError('volumeUnavailable')) : call.proceed(),
+      isRemoved ? Promise.reject(createInjectedError('volumeUnavailable')) : call.callOriginal(),
     );
     const destination = interceptCall(card, 'write', 2, async (call) => {
       await firstFileMoved;
       isRemoved = true;
-      return call.proceed();
+      return call.callOriginal();
     });
 
     const { job } = await runMoveJob({ source, destination });
@@ -156,7 +156,7 @@ describe('move', () => {
     const source = await createVolume('localVolume', { '/x/a': 'a' });
     const destination = interceptCall(await createVolume('localVolume'), 'rename', 1, async (call) => {
       await writeFileTree(source, change);
-      return call.proceed();
+      return call.callOriginal();
     });
 
     const { job } = await runMoveJob({ source, destination });

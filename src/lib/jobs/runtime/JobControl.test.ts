@@ -103,10 +103,15 @@ describe('an outage', () => {
       .fn()
       .mockResolvedValueOnce({})
       .mockRejectedValueOnce(createInjectedError('timeout'));
-    const destination = interceptCall(await createVolume('bucket'), 'write', 1, async ({ args, proceed }) => {
-      for (const partNumber of [1, 2, 3]) await args[2].runResumable(() => sendPart(partNumber));
-      return proceed();
-    });
+    const destination = interceptCall(
+      await createVolume('bucket'),
+      'write',
+      1,
+      async ({ args, callOriginal }) => {
+        for (const partNumber of [1, 2, 3]) await args[2].runResumable(() => sendPart(partNumber));
+        return callOriginal();
+      },
+    );
     await startTransferJob({ source: await createVolume('localVolume', { '/a': 'a' }), destination });
 
     await jest.runAllTimersAsync();

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-import { delay } from '@/lib/async/delay';
+import { waitForDuration } from '@/lib/async/waitForDuration';
 
 import { createNumberedFiles } from '../../../../test/support/createNumberedFiles';
 import { interceptCalls } from '../../../../test/support/interceptCalls';
@@ -16,9 +16,9 @@ async function simulateUpload(variant) {
   const trees = Array.from({ length: 10 }, (_, index) => createNumberedFiles(`/${index}/`, 20));
   const limitConnections = pLimit(CONNECTION_COUNT);
   const requestCounts = {};
-  const destination = interceptCalls(await createVolume(variant), ({ method, proceed }) => {
+  const destination = interceptCalls(await createVolume(variant), ({ method, callOriginal }) => {
     requestCounts[method] = (requestCounts[method] ?? 0) + 1;
-    return limitConnections(() => delay(REQUEST_DURATION_MS).then(() => proceed()));
+    return limitConnections(() => waitForDuration(REQUEST_DURATION_MS).then(() => callOriginal()));
   });
   const { harness, jobId } = await startTransferJob({
     source: await createVolume('localVolume', ...trees),
@@ -49,8 +49,8 @@ describe('an upload of small files', () => {
   it('into one directory lists a number of rows that is linear in the file count', async () => {
     const fileCount = 2000;
     let rowCount = 0;
-    const destination = interceptCalls(await createVolume('share'), async ({ method, proceed }) => {
-      const result = await proceed();
+    const destination = interceptCalls(await createVolume('share'), async ({ method, callOriginal }) => {
+      const result = await callOriginal();
       if (method === 'list') rowCount += result.length;
       return result;
     });

@@ -131,7 +131,7 @@ describe('name conflicts', () => {
     const volume = await createVolume('localVolume');
     const destination = interceptCall(volume, 'write', 1, async (call) => {
       await writeFileTree(volume, { '/a': 'other' });
-      return call.proceed();
+      return call.callOriginal();
     });
 
     await runCopyJob({

@@ -9,7 +9,9 @@ import { createVolume } from '../../../../test/support/volumeVariants';
 
 /** Another client writes `tree` just before the first call of `method`. */
 function writeBeforeCall(volume, method, tree) {
-  return interceptCall(volume, method, 1, (call) => writeFileTree(volume, tree).then(() => call.proceed()));
+  return interceptCall(volume, method, 1, (call) =>
+    writeFileTree(volume, tree).then(() => call.callOriginal()),
+  );
 }
 
 /** Pauses the job at `blockedCall`, runs `action`, and then lets the job finish. */

@@ -13,16 +13,16 @@ function createClient(respond: (url: string, init: RequestInit) => Response | Pr
   const client = new HttpClient(environment, async () => ({ authorization: 'Bearer token' }));
 
   /** Resolves to the response or to the error, so that timers can advance before the result is read. */
-  function send(request: Partial<HttpRequest> = {}) {
+  function sendRequest(request: Partial<HttpRequest> = {}) {
     return client.send({ method: 'GET', origin: ORIGIN, target: '/a', ...request }).catch((error) => error);
   }
 
   async function sendAndRunTimers(request?: Partial<HttpRequest>) {
-    const [result] = await Promise.all([send(request), jest.runAllTimersAsync()]);
+    const [result] = await Promise.all([sendRequest(request), jest.runAllTimersAsync()]);
     return result;
   }
   const getTargets = () => fetch.mock.calls.map(([url]) => url.replace(ORIGIN, ''));
-  return { ...environment, fetch, send, sendAndRunTimers, getTargets };
+  return { ...environment, fetch, sendRequest, sendAndRunTimers, getTargets };
 }
 
 function respondAfter(delayMs: number) {
@@ -44,9 +44,9 @@ afterEach(() => jest.useRealTimers());
 
 describe('requests', () => {
   it('turns off cookies, automatic redirects and the cache', async () => {
-    const { fetch, send } = createClient(() => createEmptyResponse(200));
+    const { fetch, sendRequest } = createClient(() => createEmptyResponse(200));
 
-    await send();
+    await sendRequest();
 
     expect(fetch.mock.calls[0][1]).toMatchObject({
       credentials: 'omit',
@@ -56,9 +56,9 @@ describe('requests', () => {
   });
 
   it('sends only the bytes of a subarray', async () => {
-    const { fetch, send } = createClient(() => createEmptyResponse(200));
+    const { fetch, sendRequest } = createClient(() => createEmptyResponse(200));
 
-    await send({ method: 'PUT', body: new Uint8Array(1000).subarray(0, 10) });
+    await sendRequest({ method: 'PUT', body: new Uint8Array(1000).subarray(0, 10) });
 
     expect(fetch.mock.calls[0][1].body.byteLength).toBe(10);
   });
@@ -90,8 +90,8 @@ describe('the timeout', () => {
   });
 
   it('does not count the time spent queued', async () => {
-    const { send, sendAndRunTimers } = createClient(respondAfter(15_000));
-    Array.from({ length: 10 }, () => send());
+    const { sendRequest, sendAndRunTimers } = createClient(respondAfter(15_000));
+    Array.from({ length: 10 }, () => sendRequest());
 
     expect(await sendAndRunTimers()).toMatchObject({ status: 200, wasRetried: false });
   });
@@ -99,8 +99,8 @@ describe('the timeout', () => {
 
 describe('the queue', () => {
   it('runs five requests per host name, whatever the port', async () => {
-    const { fetch, send } = createClient(respondAfter(100));
-    Array.from({ length: 8 }, (_, index) => send({ origin: `${ORIGIN}:${8000 + index}` }));
+    const { fetch, sendRequest } = createClient(respondAfter(100));
+    Array.from({ length: 8 }, (_, index) => sendRequest({ origin: `${ORIGIN}:${8000 + index}` }));
 
     await jest.advanceTimersByTimeAsync(50);
 
@@ -109,8 +109,8 @@ describe('the queue', () => {
   });
 
   it('gives the next free slot to an interactive request', async () => {
-    const { send, sendAndRunTimers, getTargets } = createClient(respondAfter(100));
-    Array.from({ length: 20 }, () => send());
+    const { sendRequest, sendAndRunTimers, getTargets } = createClient(respondAfter(100));
+    Array.from({ length: 20 }, () => sendRequest());
     await jest.advanceTimersByTimeAsync(50);
 
     await sendAndRunTimers({ target: '/listing', isInteractive: true });
@@ -119,10 +119,10 @@ describe('the queue', () => {
   });
 
   it('rejects an aborted queued request at once, and never sends it', async () => {
-    const { send, getTargets } = createClient(respondAfter(100));
-    Array.from({ length: 5 }, () => send());
+    const { sendRequest, getTargets } = createClient(respondAfter(100));
+    Array.from({ length: 5 }, () => sendRequest());
     const controller = new AbortController();
-    const result = send({ target: '/aborted', signal: controller.signal });
+    const result = sendRequest({ target: '/aborted', signal: controller.signal });
 
     controller.abort();
 
@@ -163,9 +163,9 @@ describe('redirects', () => {
     ['/b', '/b'],
     ['http://backend:8080/a/', '/a/'],
   ])('follows %s to %s on the same origin', async (location, expectedTarget) => {
-    const { send, getTargets } = createClient(redirectTo(location));
+    const { sendRequest, getTargets } = createClient(redirectTo(location));
 
-    await send({ method: 'PROPFIND' });
+    await sendRequest({ method: 'PROPFIND' });
 
     expect(getTargets()).toEqual(['/a', expectedTarget]);
   });
@@ -173,23 +173,23 @@ describe('redirects', () => {
   it.each(['https://other.test/a', 'http://nas.test/a', 'https://nas.test:8443/a'])(
     'sends nothing to %s',
     async (location) => {
-      const { send, getTargets } = createClient(redirectTo(location));
+      const { sendRequest, getTargets } = createClient(redirectTo(location));
 
-      expect(await send()).toMatchObject({ code: 'crossOriginRedirect' });
+      expect(await sendRequest()).toMatchObject({ code: 'crossOriginRedirect' });
       expect(getTargets()).toEqual(['/a']);
     },
   );
 
   it.each(['PUT', 'DELETE', 'MOVE'])('does not follow a redirected %s', async (method) => {
-    const { send } = createClient(redirectTo('/a/'));
+    const { sendRequest } = createClient(redirectTo('/a/'));
 
-    expect(await send({ method })).toMatchObject({ status: 301 });
+    expect(await sendRequest({ method })).toMatchObject({ status: 301 });
   });
 
   it('ends a redirect loop', async () => {
-    const { send } = createClient(redirectTo('/a'));
+    const { sendRequest } = createClient(redirectTo('/a'));
 
-    expect(await send()).toMatchObject({ status: 301 });
+    expect(await sendRequest()).toMatchObject({ status: 301 });
   });
 });
 
@@ -215,12 +215,12 @@ describe('transport errors', () => {
   });
 
   it('reports offline when the network went down during the request', async () => {
-    const { network, send } = createClient(() => {
+    const { network, sendRequest } = createClient(() => {
       network.isOnline = () => false;
       throw new Error('Software caused connection abort');
     });
 
-    expect(await send()).toMatchObject({ code: 'offline' });
+    expect(await sendRequest()).toMatchObject({ code: 'offline' });
   });
 
   it('keeps the Authorization header out of the error', async () => {

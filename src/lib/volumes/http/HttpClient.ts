@@ -1,4 +1,4 @@
-import { delay } from '@/lib/async/delay';
+import { waitForDuration } from '@/lib/async/waitForDuration';
 import { rejectOnAbort } from '@/lib/async/rejectOnAbort';
 
 import { VolumeError } from '../VolumeError';
@@ -52,7 +52,7 @@ export class HttpClient {
         delayMs = getDelayAfterError(error, request, retryCount);
         if (delayMs === null) throw error;
       }
-      await delay(delayMs, request.signal);
+      await waitForDuration(delayMs, request.signal);
     }
   }
 
